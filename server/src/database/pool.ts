@@ -1,0 +1,40 @@
+import {userInfo} from 'node:os';
+import {Pool, types, type PoolClient} from 'pg';
+import type {Logger} from 'pino';
+
+// pg would turn a date into local midnight, and a bigint into a string.
+types.setTypeParser(types.builtins.DATE, text => text);
+types.setTypeParser(types.builtins.INT8, Number);
+
+// Unlike psql, pg finds no user when the address names none and $USER is unset.
+process.env.PGUSER ??= userInfo().username;
+
+/** The pool, or one connection inside a transaction. */
+export type Queryable = Pick<Pool, 'query'>;
+
+export function createPool(databaseUrl: string, log: Logger): Pool {
+  const pool = new Pool({connectionString: databaseUrl});
+  const logLoss = (err: Error) => log.warn({err}, 'database connection lost');
+  pool.on('error', logLoss);
+  pool.on('connect', client => client.on('error', logLoss));
+  return pool;
+}
+
+export async function inTransaction<T>(
+  pool: Pool,
+  work: (tx: PoolClient) => Promise<T>,
+): Promise<T> {
+  const tx = await pool.connect();
+  let broken = false;
+  try {
+    await tx.query('begin');
+    const result = await work(tx);
+    await tx.query('commit');
+    return result;
+  } catch (error) {
+    await tx.query('rollback').catch(() => (broken = true));
+    throw error;
+  } finally {
+    tx.release(broken);
+  }
+}
