@@ -33,3 +33,19 @@ create table genre_picks (
   genre text not null,
   primary key (user_id, genre)
 );
+
+-- An address is stored as a keyed hash until its owner has proved it.
+create table sign_in_codes (
+  address_hash text primary key,
+  code_hash text not null,
+  tries integer not null default 0,
+  expires_at timestamptz not null
+);
+
+-- The columns are those that rate-limiter-flexible expects.
+create table sign_in_budgets (
+  key varchar(255) primary key,
+  points integer not null default 0,
+  -- Milliseconds since 1970.
+  expire bigint
+);

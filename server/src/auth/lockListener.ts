@@ -1,5 +1,5 @@
 import type {PoolClient} from 'pg';
-import {Refusal} from '../http/Refusal';
+import {signedInRow} from './sessions';
 
 export interface LockedListener {
   revision: number;
@@ -15,12 +15,10 @@ export async function lockListener(
   tx: PoolClient,
   userId: string,
 ): Promise<LockedListener> {
-  const {rows} = await tx.query<LockedListener>(
-    'select revision, distance, timezone from users where id = $1 for no key update',
-    [userId],
-  );
-  if (!rows[0]) {
-    throw new Refusal('unauthorized', 'This account no longer exists');
-  }
-  return rows[0];
+  const {rows} = await tx.query<LockedListener>({
+    name: 'lock listener',
+    text: 'select revision, distance, timezone from users where id = $1 for no key update',
+    values: [userId],
+  });
+  return signedInRow(rows);
 }

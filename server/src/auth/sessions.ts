@@ -1,5 +1,5 @@
 import {createHash, randomBytes} from 'node:crypto';
-import type {RequestHandler, Response} from 'express';
+import type {Request, RequestHandler, Response} from 'express';
 import type {Queryable} from '../database/pool';
 import {Refusal} from '../http/Refusal';
 
@@ -9,6 +9,9 @@ export interface Listener {
 }
 
 const hashOf = (token: string) => createHash('sha256').update(token).digest();
+
+const tokenOf = (request: Request) =>
+  request.headers.authorization?.replace(/^Bearer +/i, '') ?? '';
 
 export async function openSession(
   db: Queryable,
@@ -22,22 +25,36 @@ export async function openSession(
   return token;
 }
 
+export async function closeSession(
+  db: Queryable,
+  request: Request,
+): Promise<void> {
+  await db.query('delete from sessions where token_hash = $1', [
+    hashOf(tokenOf(request)),
+  ]);
+}
+
 export const requireSession =
   (db: Queryable): RequestHandler =>
   async (request, response, next) => {
-    const token = request.get('authorization')?.replace(/^Bearer /i, '') ?? '';
-    const {rows} = await db.query<Listener>(
-      `select users.id, users.timezone
-       from sessions join users on users.id = sessions.user_id
-       where token_hash = $1`,
-      [hashOf(token)],
-    );
-    if (!rows[0]) {
-      throw new Refusal('unauthorized', 'Sign in first');
-    }
-    response.locals.listener = rows[0];
+    const {rows} = await db.query<Listener>({
+      name: 'find session',
+      text: `select users.id, users.timezone
+             from sessions join users on users.id = sessions.user_id
+             where token_hash = $1`,
+      values: [hashOf(tokenOf(request))],
+    });
+    response.locals.listener = signedInRow(rows);
     next();
   };
+
+/** The listener's row. Another phone may delete the account between any two statements. */
+export function signedInRow<Row>([row]: Row[]): Row {
+  if (!row) {
+    throw new Refusal('unauthorized', 'Sign in first');
+  }
+  return row;
+}
 
 export const listenerOf = (response: Response): Listener =>
   response.locals.listener;

@@ -9,11 +9,20 @@ types.setTypeParser(types.builtins.INT8, Number);
 // Unlike psql, pg finds no user when the address names none and $USER is unset.
 process.env.PGUSER ??= userInfo().username;
 
+/** Short enough for the app, which waits 15 s, to get a 503 instead of silence. */
+const CONNECTION_TIMEOUT_MS = 10_000;
+
 /** The pool, or one connection inside a transaction. */
 export type Queryable = Pick<Pool, 'query'>;
 
 export function createPool(databaseUrl: string, log: Logger): Pool {
-  const pool = new Pool({connectionString: databaseUrl});
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    // Statements that are not awaited one by one share a round trip.
+    pipeline: true,
+    keepAlive: true,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   const logLoss = (err: Error) => log.warn({err}, 'database connection lost');
   pool.on('error', logLoss);
   pool.on('connect', client => client.on('error', logLoss));

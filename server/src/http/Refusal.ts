@@ -23,6 +23,7 @@ export class Refusal extends Error {
   constructor(
     readonly code: RefusalCode,
     message: string,
+    readonly retryAfterSeconds?: number,
   ) {
     super(message);
     this.status = STATUS[code];
