@@ -2,7 +2,7 @@ import {MAX_ARTIST_ID} from '../catalogue';
 import {linkFaultOf} from '../faults';
 import {wordsOf, type Act, type Link} from '../library';
 import type {World} from '../world';
-import type {Fields} from './lucene';
+import {indexOnce} from './lucene';
 import {mbidOf} from './mbids';
 import {RELATION_TYPES} from './relationTypes';
 
@@ -31,13 +31,17 @@ const BLANK_RELATION = {
 };
 
 /** In the order of the alphabet: only `count` tells the strongest. */
-export const tagsOf = (genres: string[]) =>
+const votesFor = (genres: string[]) =>
   genres
     .map((name, index) => ({name, count: genres.length - index}))
     .sort((a, b) => a.name.localeCompare(b.name));
 
+/** Tags are free text, so not each one is a genre. */
+export const tagsOf = (genres: string[]) =>
+  votesFor(genres.length > 0 ? ['seen live', ...genres] : []);
+
 export const genresOf = (genres: string[]) =>
-  tagsOf(genres).map(tag => ({
+  votesFor(genres).map(tag => ({
     ...tag,
     id: mbidOf('term', tag.name),
     disambiguation: '',
@@ -155,15 +159,11 @@ export function urlReply(world: World, resource: string, inc: string[]) {
   };
 }
 
-export const artistFields = (act: Act): Fields => ({
+export const artistFields = indexOnce((act: Act) => ({
   artist: [act.words],
-  get arid() {
-    return [wordsOf(mbidOf('artist', act.id))];
-  },
-  get tag() {
-    return act.genres.map(wordsOf);
-  },
-});
+  arid: [wordsOf(mbidOf('artist', act.id))],
+  tag: act.genres.map(wordsOf),
+}));
 
 /** A search leaves empty values out. */
 export const artistHit = (world: World, act: Act) => ({

@@ -4,6 +4,16 @@ import {wordsOf} from '../library';
 export type Fields = Record<string, string[]>;
 type Test = (fields: Fields) => boolean;
 
+/** Every search reads every record, so each record's fields are worked out once. */
+export function indexOnce<T extends object>(fieldsOf: (record: T) => Fields) {
+  const index = new WeakMap<T, Fields>();
+  return (record: T): Fields => {
+    const fields = index.get(record) ?? fieldsOf(record);
+    index.set(record, fields);
+    return fields;
+  };
+}
+
 const TOKEN =
   /"(?:\\.|[^"\\])*"|\[[^\]]*\]|[()+-]|\w+:|(?:\\.|[^\s()"[\\])+|\S/gu;
 

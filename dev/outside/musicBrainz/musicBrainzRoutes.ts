@@ -1,17 +1,20 @@
-import {
-  Router,
-  type ErrorRequestHandler,
-  type Request,
-  type RequestHandler,
-  type Response,
-} from 'express';
+import {Router, type RequestHandler} from 'express';
 import {z} from 'zod';
 import {diceOf} from '../../dice';
 import type {Traffic} from '../traffic';
-import {queryOf, type World} from '../world';
+import type {World} from '../world';
 import {artistFields, artistHit, artistReply, urlReply} from './artists';
 import {parseQuery} from './lucene';
 import {keyOf, mbidOf} from './mbids';
+import {
+  answer,
+  badRequests,
+  DEFAULT_LIMIT,
+  parametersOf,
+  refusals,
+  refuse,
+  type Parameters,
+} from './protocol';
 import {
   browseRow,
   knownOf,
@@ -20,76 +23,8 @@ import {
   typesOf,
 } from './releaseGroups';
 
-const DEFAULT_LIMIT = 25;
 const MAX_LIMIT = 100;
 const SEARCH_DEPTH = 500;
-const MAX_URL_LENGTH = 8192;
-const INCLUDES = /^(aliases|artist-credits|artist-rels|genres|tags|url-rels)$/;
-
-const BUSY =
-  'The MusicBrainz web server is currently busy. Please try again later.';
-const TOO_FAST = 'Your requests are exceeding the allowable rate limit.';
-/** The status of each busy reply in a round of eight; 0 is a proper answer. */
-const BUSY_ROUND = [503, 0, 200, 503, 503, 0, 0, 0];
-
-function refuse(response: Response, status: number, error: string) {
-  const help = 'For usage, please see: https://musicbrainz.org/development/mmd';
-  response.status(status).json({error, help});
-}
-
-const refusals =
-  ({faults}: World, traffic: Traffic): RequestHandler =>
-  (request, response, next) => {
-    const busyStatus = BUSY_ROUND[traffic.counts.requests % BUSY_ROUND.length];
-    const isWithinLimit = traffic.admit(request);
-    const putOff = (status: number, error: string) =>
-      response
-        .status(status)
-        .set('retry-after', error === BUSY ? '0' : '1')
-        .json({error});
-
-    if (!/^\S+\/\S+ \(.+\)$/.test(request.get('user-agent') ?? '')) {
-      refuse(response, 403, 'Send User-Agent: Name/version ( contact )');
-    } else if (request.originalUrl.length > MAX_URL_LENGTH) {
-      response.sendStatus(414);
-    } else if (faults.has('musicBrainzDown')) {
-      putOff(503, BUSY);
-    } else if (faults.has('musicBrainzLimit') && !isWithinLimit) {
-      putOff(503, TOO_FAST);
-    } else if (faults.has('musicBrainzBusy') && busyStatus) {
-      putOff(busyStatus, BUSY);
-    } else if (queryOf(request).get('fmt') !== 'json') {
-      response.type('xml').send('<?xml version="1.0"?><metadata/>');
-    } else {
-      next();
-    }
-  };
-
-const badRequests: ErrorRequestHandler = (error, _request, response, next) =>
-  error instanceof SyntaxError
-    ? refuse(response, 400, error.message)
-    : next(error);
-
-function parametersOf(request: Request) {
-  const query = queryOf(request);
-  const inc = query.get('inc')?.split(/[ +]/) ?? [];
-  const wrong = inc.find(part => !INCLUDES.test(part));
-  if (wrong) {
-    throw new SyntaxError(`${wrong} is not a valid inc parameter.`);
-  }
-  const offset = Number(query.get('offset'));
-  const limit = Number(query.get('limit')) || DEFAULT_LIMIT;
-  return {query, inc, offset, limit};
-}
-type Parameters = ReturnType<typeof parametersOf>;
-
-/** A reply of undefined falls through to 404. */
-const answer =
-  (reply: (parameters: Parameters) => object | undefined): RequestHandler =>
-  (request, response, next) => {
-    const body = reply(parametersOf(request));
-    return body ? response.json(body) : next();
-  };
 
 export function musicBrainzRoutes(world: World, traffic: Traffic): Router {
   function findAct(mbid: string, kind: 'artist' | 'merged' = 'artist') {
@@ -173,26 +108,43 @@ export function musicBrainzRoutes(world: World, traffic: Traffic): Router {
       : urls[0];
   }
 
+  const lookUpArtist: RequestHandler = (request, response, next) => {
+    const mbid = String(request.params.mbid);
+    const {inc} = parametersOf(request);
+    const survivor = findAct(mbid, 'merged');
+    const act = findAct(mbid);
+    if (survivor) {
+      const present = mbidOf('artist', survivor.id);
+      response.redirect(301, request.originalUrl.replace(mbid, present));
+    } else if (act) {
+      response.json({
+        ...artistReply(world, act, inc),
+        ...(inc.includes('release-groups') && {
+          'release-groups': knownOf(world, act.releases)
+            .slice(0, DEFAULT_LIMIT)
+            .map(release => browseRow(world, release, inc)),
+        }),
+      });
+    } else {
+      next();
+    }
+  };
+
+  function genreNames() {
+    const {acts, releases} = world.library;
+    const tagged = [...acts.values(), ...releases.values()];
+    return [...new Set(tagged.flatMap(each => each.genres))].sort();
+  }
+
   return Router()
     .use(refusals(world, traffic))
     .get('/artist', answer(searchArtists))
-    .get('/artist/:mbid', (request, response, next) => {
-      const {mbid} = request.params;
-      const survivor = findAct(mbid, 'merged');
-      if (survivor) {
-        const present = mbidOf('artist', survivor.id);
-        return response.redirect(
-          301,
-          request.originalUrl.replace(mbid, present),
-        );
-      }
-      const act = findAct(mbid);
-      return act
-        ? response.json(artistReply(world, act, parametersOf(request).inc))
-        : next();
-    })
+    .get('/artist/:mbid', lookUpArtist)
     .get('/release-group', answer(searchReleaseGroups))
     .get('/release-group', answer(browseReleaseGroups))
+    .get('/genre/all', (_request, response) => {
+      response.type('text').send(genreNames().join('\n'));
+    })
     .get('/url', answer(lookUpUrls))
     .use((_request, response) => refuse(response, 404, 'Not Found'))
     .use(badRequests);

@@ -2,7 +2,7 @@ import {dateFaultOf} from '../faults';
 import {wordsOf, type Release} from '../library';
 import type {World} from '../world';
 import {artistStub, genresOf, tagsOf} from './artists';
-import type {Fields} from './lucene';
+import {indexOnce, type Fields} from './lucene';
 import {mbidOf} from './mbids';
 
 const capitalised = (word: string) =>
@@ -67,21 +67,18 @@ export function releaseGroupHit(world: World, release: Release) {
   };
 }
 
-// Each search reads every record, so what no fault changes is worked out once.
-const indexed = new WeakMap<Release, Fields>();
+const fixedFields = indexOnce((release: Release) => ({
+  releasegroup: [release.words],
+  rgid: [wordsOf(mbidOf('release-group', release.id))],
+  artist: release.acts.map(act => act.words),
+  arid: release.acts.map(act => wordsOf(mbidOf('artist', act.id))),
+  primarytype: [wordsOf(typesOf(release).primary)],
+  secondarytype: typesOf(release).secondary.map(wordsOf),
+  status: [wordsOf('Official')],
+  tag: release.genres.map(wordsOf),
+}));
 
 export function releaseGroupFields(world: World, release: Release): Fields {
-  const fields = indexed.get(release) ?? {
-    releasegroup: [release.words],
-    rgid: [wordsOf(mbidOf('release-group', release.id))],
-    artist: release.acts.map(act => act.words),
-    arid: release.acts.map(act => wordsOf(mbidOf('artist', act.id))),
-    primarytype: [wordsOf(typesOf(release).primary)],
-    secondarytype: typesOf(release).secondary.map(wordsOf),
-    status: [wordsOf('Official')],
-    tag: release.genres.map(wordsOf),
-  };
-  indexed.set(release, fields);
   const date = firstDateOf(world, release);
-  return {...fields, firstreleasedate: date ? [date] : []};
+  return {...fixedFields(release), firstreleasedate: date ? [date] : []};
 }
