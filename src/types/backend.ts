@@ -22,7 +22,7 @@ export interface Backend {
   requestCode(email: string): Promise<void>;
   verifyCode(email: string, code: string): Promise<Session>;
   /** Bound to one token for good, so nothing is ever sent as another listener. */
-  signedInWith(token: string): ListenerBackend;
+  signedInWith(token: string, onUnauthorized?: () => void): ListenerBackend;
 }
 
 export interface ListenerBackend {
