@@ -1,0 +1,6 @@
+export default {
+  close: 'Close',
+  retry: 'Try again',
+  loading: 'Loading',
+  preRelease: 'Pre-release',
+};

@@ -1,0 +1,101 @@
+import {
+  REFILL_BELOW,
+  type Card,
+  type Deck,
+  type Profile,
+} from '@tapedrop/contract';
+import {createStore, type StoreApi} from 'zustand/vanilla';
+import type {Change} from '../types/changes';
+import {applyToDeck, withOnTop} from './applyChange';
+import type {ListenerScope} from './listenerScope';
+import {createMirror, type Freshness} from './mirror';
+import type {ProfileState} from './profileStore';
+
+export interface DeckState extends Freshness {
+  /** Top card first. */
+  cards: Card[];
+  /** The distance that the cards were dealt at; null before the first deal. */
+  dealtAt: number | null;
+  /** Imports for this listener are still running. */
+  building: boolean;
+  /** The server has nothing left to deal, as opposed to a refill being on its way. */
+  exhausted: boolean;
+  refresh(): Promise<void>;
+}
+
+const tasteOf = (profile: Profile | null) =>
+  profile?.onboarded
+    ? [...profile.genres, ...profile.artists.map(({id}) => id)].join()
+    : '';
+
+const movesSlider = (change: Change) =>
+  change.action === 'prefer' && 'distance' in change.preferences;
+
+export async function openDeckStore(
+  scope: ListenerScope,
+  profileStore: StoreApi<ProfileState>,
+): Promise<StoreApi<DeckState>> {
+  const store = createStore<DeckState>(() => ({
+    cards: [],
+    dealtAt: null,
+    building: false,
+    exhausted: false,
+    refreshing: false,
+    failure: null,
+    refresh: () => mirror.refresh(),
+  }));
+  let dealtFor = tasteOf(profileStore.getState().profile);
+  let exhausted = false;
+
+  async function fetchDeck(): Promise<Deck> {
+    const taste = tasteOf(profileStore.getState().profile);
+    const deck = await scope.backend.getDeck();
+    const {cards, building, dealtAt} = store.getState();
+    const sameDeal = taste === dealtFor && deck.distance === dealtAt;
+    dealtFor = taste;
+    exhausted = deck.cards.length === 0 && !deck.building;
+    // Finished imports deal again under the server's top card, which may be a few swipes behind ours.
+    return building && sameDeal && cards[0] ? withOnTop(deck, cards[0]) : deck;
+  }
+
+  const mirror = createMirror<Deck>(scope, {
+    slot: scope.storage.cache('deck'),
+    fetch: fetchDeck,
+    apply: applyToDeck,
+    isUnfinished: deck => deck.building,
+    onChange: (deck, freshness): void =>
+      store.setState({
+        ...(deck && {
+          cards: deck.cards,
+          dealtAt: deck.distance,
+          building: deck.building,
+        }),
+        ...freshness,
+        exhausted,
+      }),
+  });
+
+  scope.outbox.watch(event => {
+    const runsLow = store.getState().cards.length < REFILL_BELOW;
+    if (
+      event.type === 'settled' &&
+      (runsLow || event.accepted.some(movesSlider))
+    ) {
+      void mirror.refresh();
+    }
+  });
+
+  profileStore.subscribe(({profile}, before) => {
+    if (
+      before.profile &&
+      profile !== before.profile &&
+      tasteOf(profile) !== tasteOf(before.profile)
+    ) {
+      exhausted = false;
+      void mirror.refresh();
+    }
+  });
+
+  await mirror.loadCache();
+  return store;
+}
