@@ -1,0 +1,72 @@
+import type {Deck, Reason} from '@tapedrop/contract';
+import type {PoolClient} from 'pg';
+import {lockListener} from '../auth/lockListener';
+import type {Listener} from '../auth/sessions';
+import {isBuilding} from '../catalogue/importRequests';
+import type {Context} from '../context';
+import {inTransaction} from '../database/pool';
+import {deal} from './dealing/deal';
+import {reasonsFor} from './dealing/reasons';
+import {Taste} from './dealing/taste';
+import {readAlbums} from './index/catalogueRecords';
+import {followCatalogue} from './index/followCatalogue';
+import {presentCards} from './presentCards';
+import {queuedReasons, queueOf, readDeck, saveDeck} from './queuedCards';
+import {readListener} from './readListener';
+
+export interface Dealer {
+  deckOf(listener: Listener): Promise<Deck>;
+  /** This listener's reasons for any album, in or out of the deck. */
+  explainAlbum(listener: Listener, albumId: number): Promise<Reason[]>;
+  stop(): Promise<void>;
+}
+
+export async function startDealer(context: Context): Promise<Dealer> {
+  const {db} = context;
+  const {catalogue, catchUp, stop} = await followCatalogue(context);
+
+  async function dealTo(tx: PoolClient, userId: string): Promise<Deck> {
+    // One connection runs these in order, so the lock comes first.
+    const [{revision}, building, listener, stored] = await Promise.all([
+      lockListener(tx, userId),
+      isBuilding(tx, userId),
+      readListener(tx, userId, context.now()),
+      readDeck(tx, userId),
+    ]);
+    // Only now, so that a deck which says that imports have ended has seen them all.
+    await catchUp(tx);
+
+    const dealt = deal(catalogue, listener, queueOf(stored, building));
+    const [cards] = await Promise.all([
+      presentCards(tx, dealt, listener.today),
+      saveDeck(tx, userId, dealt, building),
+    ]);
+    return {cards, building, distance: listener.distance, revision};
+  }
+
+  async function explain(
+    tx: PoolClient,
+    userId: string,
+    albumId: number,
+  ): Promise<Reason[]> {
+    const [listener, [album]] = await Promise.all([
+      readListener(tx, userId, context.now()),
+      readAlbums(tx, [albumId]),
+    ]);
+    await catchUp(tx);
+    const reasons = album
+      ? reasonsFor(new Taste(catalogue, listener), catalogue.resolve(album))
+      : [];
+    return reasons.length === 0 && listener.shelvedIds.includes(albumId)
+      ? [{kind: 'kept'}]
+      : reasons;
+  }
+
+  return {
+    deckOf: ({id}) => inTransaction(db, tx => dealTo(tx, id)),
+    explainAlbum: async ({id}, albumId) =>
+      (await queuedReasons(db, id, albumId)) ??
+      inTransaction(db, tx => explain(tx, id, albumId)),
+    stop,
+  };
+}

@@ -1,0 +1,15 @@
+import {MAX_DISTANCE} from '@tapedrop/contract';
+import type {IndexedAlbum} from '../index/CatalogueIndex';
+import type {Taste} from './taste';
+
+/** The penalty for the artist with the most fans. */
+const POPULARITY_PENALTY = -0.3;
+
+/** Step 4: the score that is stored with a card and orders a deal. */
+export function scoreOf(taste: Taste, album: IndexedAlbum): number {
+  const distance = taste.listener.distance / MAX_DISTANCE;
+  const closeness = taste.of(album);
+  const fame = taste.catalogue.artists.fameOf(album.artist);
+  const novelty = 1 - closeness + POPULARITY_PENALTY * fame;
+  return (1 - distance) * closeness + distance * novelty;
+}
