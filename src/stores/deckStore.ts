@@ -44,23 +44,28 @@ export async function openDeckStore(
     failure: null,
     refresh: () => mirror.refresh(),
   }));
-  let dealtFor = tasteOf(profileStore.getState().profile);
+  let tasteRevision = 0;
   let exhausted = false;
 
-  async function fetchDeck(): Promise<Deck> {
-    const taste = tasteOf(profileStore.getState().profile);
-    const deck = await scope.backend.getDeck();
-    const {cards, building, dealtAt} = store.getState();
-    const sameDeal = taste === dealtFor && deck.distance === dealtAt;
-    dealtFor = taste;
-    exhausted = deck.cards.length === 0 && !deck.building;
+  function reconcile(dealt: Deck, shown: Deck | null): Deck | null {
+    if (shown && scope.outbox.pending().some(movesSlider)) {
+      return null;
+    }
+    exhausted = dealt.cards.length === 0 && !dealt.building;
     // Finished imports deal again under the server's top card, which may be a few swipes behind ours.
-    return building && sameDeal && cards[0] ? withOnTop(deck, cards[0]) : deck;
+    const sameDeal =
+      shown?.building &&
+      shown.revision >= tasteRevision &&
+      shown.distance === dealt.distance;
+    return sameDeal && shown.cards[0]
+      ? withOnTop(dealt, shown.cards[0])
+      : dealt;
   }
 
   const mirror = createMirror<Deck>(scope, {
     slot: scope.storage.cache('deck'),
-    fetch: fetchDeck,
+    fetch: scope.backend.getDeck,
+    reconcile,
     apply: applyToDeck,
     isUnfinished: deck => deck.building,
     onChange: (deck, freshness): void =>
@@ -87,10 +92,12 @@ export async function openDeckStore(
 
   profileStore.subscribe(({profile}, before) => {
     if (
+      profile &&
       before.profile &&
       profile !== before.profile &&
       tasteOf(profile) !== tasteOf(before.profile)
     ) {
+      tasteRevision = profile.revision;
       exhausted = false;
       void mirror.refresh();
     }

@@ -18,6 +18,8 @@ interface MirrorOptions<Snapshot> {
   fetch(): Promise<Snapshot>;
   /** Must be harmless on a snapshot that has the change already, as it does after a lost reply. */
   apply(snapshot: Snapshot, change: Change): Snapshot;
+  /** Adjusts a new snapshot to what is on show, or gives null to ignore it. */
+  reconcile?(next: Snapshot, view: Snapshot | null): Snapshot | null;
   /** The server is still working on it, so ask again soon. */
   isUnfinished?(snapshot: Snapshot): boolean;
   onChange(view: Snapshot | null, freshness: Freshness): void;
@@ -34,7 +36,14 @@ export interface Mirror<Snapshot> {
 /** Keeps a view of one resource: the server's last snapshot, plus the changes still in the outbox. */
 export function createMirror<Snapshot extends {revision: number}>(
   {outbox, conditions, onSync, onClose}: ListenerScope,
-  {slot, fetch, apply, isUnfinished, onChange}: MirrorOptions<Snapshot>,
+  {
+    slot,
+    fetch,
+    apply,
+    reconcile = next => next,
+    isUnfinished,
+    onChange,
+  }: MirrorOptions<Snapshot>,
 ): Mirror<Snapshot> {
   let snapshot: Snapshot | null = null;
   let view: Snapshot | null = null;
@@ -64,9 +73,12 @@ export function createMirror<Snapshot extends {revision: number}>(
   function receive(next: Snapshot) {
     if (next.revision < newestRevision) {
       void refresh();
-    } else {
-      newestRevision = next.revision;
-      keep(next);
+      return;
+    }
+    newestRevision = next.revision;
+    const accepted = reconcile(next, view);
+    if (accepted) {
+      keep(accepted);
     }
   }
 

@@ -42,7 +42,7 @@ export async function openSwipeStore(
 
     swipe(albumId, action) {
       const [card] = deck.getState().cards;
-      if (card?.album.id !== albumId) {
+      if (!card || card.album.id !== albumId) {
         return false;
       }
       const id = ports.device.newUuid();
