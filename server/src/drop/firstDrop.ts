@@ -1,0 +1,11 @@
+import type {PoolClient} from 'pg';
+import {buildDropsOf} from './buildDrops';
+
+/** Called under the listener's lock, once `users.onboarded_at` is set. */
+export async function buildFirstDrop(
+  tx: PoolClient,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  await buildDropsOf(tx, [userId], now);
+}
