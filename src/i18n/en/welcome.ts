@@ -1,0 +1,4 @@
+export default {
+  name: 'Tapedrop',
+  signIn: 'Sign in with e-mail',
+};
