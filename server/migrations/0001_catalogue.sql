@@ -27,6 +27,7 @@ create table connected_artists (
   primary key (source_id, mbid)
 );
 create index on connected_artists (artist_id);
+create index on connected_artists (mbid);
 
 -- One row per record, however many ids Deezer gives it. Rows are hidden, never deleted.
 create table albums (
@@ -56,6 +57,7 @@ create table album_aliases (
   id bigint primary key,
   album_id bigint not null references albums
 );
+create index on album_aliases (album_id);
 
 create table tracks (
   album_id bigint not null references albums,

@@ -5,3 +5,8 @@ export interface Jobs {
   tasks: TaskList;
   schedule: CronItem[];
 }
+
+/** Jobs with slots of their own, which other jobs cannot fill. */
+export interface Lane extends Jobs {
+  concurrency: number;
+}

@@ -1,0 +1,29 @@
+import type {Queryable} from '../../database/pool';
+import {servicesDown} from '../services/pace';
+import {stepsNotDone, type StepState} from './requestSteps';
+import {serviceOf, type Step} from './stepKinds';
+
+/** After this many, the next attempt is 20 s away or more. */
+const FAILURES_WORTH_WAITING_OUT = 3;
+
+const isOver = (state: StepState) => state.priority === null;
+
+/** Those of these steps and their follow-ups that have yet to run, and that nothing holds up. */
+export async function* stepsOnTheirWay(
+  db: Queryable,
+  steps: Step[],
+): AsyncGenerator<Step> {
+  const down = await servicesDown(db);
+  for await (const level of stepsNotDone(db, steps, isOver)) {
+    for (const {key, state} of level) {
+      if (
+        state &&
+        state.priority !== null &&
+        state.failures < FAILURES_WORTH_WAITING_OUT &&
+        !down.includes(serviceOf(key))
+      ) {
+        yield {key, priority: state.priority};
+      }
+    }
+  }
+}

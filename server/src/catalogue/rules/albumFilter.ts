@@ -1,0 +1,61 @@
+import {foldName} from '../foldName';
+
+const VARIOUS_ARTISTS_ID = 5080;
+
+/** Various Artists, whose name Deezer translates, makes compilations that are typed as albums. */
+export const isOneAct = (artist: {id: number}): boolean =>
+  artist.id !== VARIOUS_ARTISTS_ID;
+
+const MIN_TRACKS = 5;
+const MIN_DURATION_SEC = 25 * 60;
+
+const EXCLUDED_TYPES = ['compilation', 'live', 'remix'];
+
+const EXCLUDED_WORD =
+  /(?<![\p{L}\p{N}])(deluxe|re ?master(s|ed)?|expanded|anniversary|live|remix(es|ed)?|christmas|holidays?|singles?|(ao|en) vivo)(?![\p{L}\p{N}])/u;
+
+const EDITION_MARK =
+  '(\\S+ edition|edition \\S+|bonus tracks?( version)?|re ?issued?)';
+const MARK_ANYWHERE = new RegExp(`(^| )${EDITION_MARK}( |$)`);
+const MARK_AT_END = new RegExp(` ${EDITION_MARK}( \\d{4})?$`);
+const BRACKETED = /[([（【][^)\]）】]*/g;
+
+const hasEditionMark = (title: string) =>
+  MARK_AT_END.test(foldName(title)) ||
+  (title.match(BRACKETED) ?? []).some(part =>
+    MARK_ANYWHERE.test(foldName(part)),
+  );
+
+/** A fact that is not known yet counts in the album's favour. */
+interface AlbumFacts {
+  title: string;
+  recordType: string;
+  secondaryTypes?: string[];
+  trackCount?: number;
+  durationSec?: number | null;
+  isPreRelease?: boolean;
+}
+
+/** Why this is not a new studio album, or null if it is one. */
+export function rejectionOf(album: AlbumFacts): string | null {
+  if (album.recordType !== 'album') {
+    return 'record type';
+  }
+  if (
+    album.secondaryTypes?.some(type =>
+      EXCLUDED_TYPES.includes(type.toLowerCase()),
+    )
+  ) {
+    return 'secondary type';
+  }
+  if (EXCLUDED_WORD.test(foldName(album.title))) {
+    return 'title word';
+  }
+  if (hasEditionMark(album.title)) {
+    return 'edition mark';
+  }
+  const isShort =
+    (album.trackCount ?? Infinity) < MIN_TRACKS ||
+    (album.durationSec ?? Infinity) < MIN_DURATION_SEC;
+  return isShort && !album.isPreRelease ? 'too short' : null;
+}

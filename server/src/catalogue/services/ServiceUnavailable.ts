@@ -1,0 +1,9 @@
+/** A refusal or a broken reply: the same request may well work later. */
+export class ServiceUnavailable extends Error {
+  constructor(
+    message: string,
+    readonly overQuota = false,
+  ) {
+    super(message);
+  }
+}

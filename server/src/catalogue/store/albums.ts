@@ -1,0 +1,142 @@
+import {sumBy, uniq} from 'es-toolkit';
+import type {PoolClient} from 'pg';
+import type {Context} from '../../context';
+import type {Queryable} from '../../database/pool';
+import {
+  haveSameSongs,
+  plainTitle,
+  titleKey,
+  type DeezerRecord,
+} from '../rules/sameRecord';
+import {saveArtists} from './artists';
+import {changeEvidence} from './evidence';
+import {saveTracks} from './tracks';
+
+/** Every id of an album, starting with the copy whose tracks are stored. */
+export async function copyIdsOf(
+  db: Queryable,
+  albumId: number,
+): Promise<number[]> {
+  const {rows} = await db.query<{id: number}>(
+    `select id from (
+       select $1::bigint as id union select id from album_aliases where album_id = $1
+     ) copies
+     order by id = (select copy_id from deezer_albums where album_id = $1) desc, id`,
+    [albumId],
+  );
+  return rows.map(row => row.id);
+}
+
+async function findAlbum(tx: PoolClient, record: DeezerRecord) {
+  const {rows: known} = await tx.query<{id: number}>(
+    `select id from albums where id = any($1)
+     union select album_id from album_aliases where id = any($1) order by id`,
+    [record.copyIds],
+  );
+  if (known[0]) {
+    return known[0].id;
+  }
+  const {rows: sameTitle} = await tx.query<{
+    id: number;
+    tracks: {title: string}[];
+  }>(
+    `select id, array(select json_build_object('title', title) from tracks where album_id = id) as tracks
+     from albums join deezer_albums on album_id = id
+     where artist_id = $1 and title_key = $2 order by id`,
+    [record.artist.id, titleKey(record.title)],
+  );
+  return sameTitle.find(({tracks}) => haveSameSongs(tracks, record.tracks))?.id;
+}
+
+/** The columns that are left out here are decided from all the evidence, before the commit. */
+const saveAlbumRow = (
+  tx: PoolClient,
+  id: number,
+  record: DeezerRecord,
+  now: Date,
+) =>
+  tx.query(
+    `insert into albums as old (id, title, artist_id, artist_name, credited_ids, cover_url,
+       track_count, available_track_count, record_type, release_date, first_seen_at)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+     on conflict (id) do update
+       set (title, artist_id, artist_name, credited_ids, cover_url,
+         track_count, available_track_count, record_type) = ($2, $3, $4, $5, $6, $7, $8, $9)
+       where (old.title, old.artist_id, old.artist_name, old.credited_ids, old.cover_url,
+         old.track_count, old.available_track_count, old.record_type)
+         is distinct from ($2, $3, $4, $5, $6, $7, $8, $9)`,
+    [
+      id,
+      plainTitle(record.title),
+      record.artist.id,
+      record.artist.name,
+      uniq(record.credited.map(artist => artist.id)),
+      record.coverUrl,
+      record.trackCount,
+      record.availableTrackCount,
+      record.recordType,
+      record.releaseDate,
+      now,
+    ],
+  );
+
+/** Once an album has been seen complete, its date can only move back. */
+const saveDeezerFacts = (tx: PoolClient, id: number, record: DeezerRecord) =>
+  tx.query(
+    `insert into deezer_albums as old
+       (album_id, copy_id, title_key, duration_sec, genres, release_date, seen_complete)
+     values ($1, $2, $3, $4, $5, $6, $7)
+     on conflict (album_id) do update
+       set (copy_id, title_key, duration_sec, genres, withdrawn) = ($2, $3, $4, $5, false),
+         release_date = least($6, case when old.seen_complete then old.release_date end),
+         seen_complete = old.seen_complete or $7`,
+    [
+      id,
+      record.id,
+      titleKey(record.title),
+      record.tracks.length < record.trackCount
+        ? null
+        : sumBy(record.tracks, track => track.durationSec),
+      record.genres,
+      record.releaseDate,
+      record.availableTrackCount === record.trackCount,
+    ],
+  );
+
+/** Gives the album's id, which stays the same whatever copies come and go. */
+export async function saveRecord(
+  context: Context,
+  record: DeezerRecord,
+): Promise<number> {
+  await saveArtists(context.db, record.credited);
+  return changeEvidence(context, record.artist.id, async tx => {
+    const id = (await findAlbum(tx, record)) ?? record.id;
+    await saveAlbumRow(tx, id, record, context.now());
+    await saveDeezerFacts(tx, id, record);
+    await saveTracks(tx, id, record.tracks);
+    await tx.query(
+      `insert into album_aliases (id, album_id)
+       select unnest($2::bigint[]), $1 on conflict do nothing`,
+      [id, record.copyIds.filter(copyId => copyId !== id)],
+    );
+    return id;
+  });
+}
+
+export async function withdrawAlbum(
+  context: Context,
+  albumId: number,
+): Promise<void> {
+  const {rows} = await context.db.query<{artistId: number}>(
+    'select artist_id as "artistId" from albums where id = $1',
+    [albumId],
+  );
+  for (const {artistId} of rows) {
+    await changeEvidence(context, artistId, tx =>
+      tx.query(
+        'update deezer_albums set withdrawn = true where album_id = $1',
+        [albumId],
+      ),
+    );
+  }
+}
