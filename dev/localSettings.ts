@@ -17,3 +17,11 @@ export const localSettings = (
   MUSICBRAINZ_INTERVAL_MS: '0',
   ...overrides,
 });
+
+// A blank setting falls back to the server's own default.
+export const REAL_PACE = {DEEZER_INTERVAL_MS: '', MUSICBRAINZ_INTERVAL_MS: ''};
+export const LIVE_SERVICES = {
+  ...REAL_PACE,
+  DEEZER_URL: '',
+  MUSICBRAINZ_URL: '',
+};

@@ -176,7 +176,7 @@ const lineUp: Motif = (dice, [, main, second, light]) => {
   );
 };
 
-function draw(seed: string, motifs: Motif[]): string {
+function paint(seed: string, motifs: Motif[]): string {
   const dice = diceOf(seed);
   const palette = dice.pick(PALETTES);
   const content =
@@ -184,5 +184,5 @@ function draw(seed: string, motifs: Motif[]): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="1000" height="1000" viewBox="0 0 100 100">${content}</svg>`;
 }
 
-export const drawCover = (seed: string): string => draw(seed, MOTIFS);
-export const drawArtist = (seed: string): string => draw(seed, [lineUp]);
+export const drawCover = (seed: string): string => paint(seed, MOTIFS);
+export const drawArtist = (seed: string): string => paint(seed, [lineUp]);
