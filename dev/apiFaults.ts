@@ -1,9 +1,7 @@
 import type {RefusalBody} from '@tapedrop/contract';
-import cors from 'cors';
-import express, {type Express, type RequestHandler} from 'express';
+import type {RequestHandler} from 'express';
 
 const DELAY_MS = 2000;
-const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\]):\d+$/;
 
 export const API_FAULTS = {
   slow: 'Each request waits 2 s',
@@ -15,7 +13,7 @@ export const API_FAULTS = {
 };
 export type ApiFault = keyof typeof API_FAULTS;
 
-const misbehave =
+export const misbehave =
   (faults: Set<ApiFault>): RequestHandler =>
   (_request, response, next) => {
     const refuse = (status: number, error: RefusalBody['error']) =>
@@ -39,11 +37,3 @@ const misbehave =
       next();
     }
   };
-
-/** The real API, open to a browser on this machine and failing on demand. */
-export const wrapApi = (api: Express, faults: Set<ApiFault>): Express =>
-  express().use(
-    cors({origin: LOOPBACK_ORIGIN, maxAge: 600}),
-    misbehave(faults),
-    api,
-  );

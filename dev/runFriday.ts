@@ -2,6 +2,11 @@ import {addMinutes} from 'date-fns/addMinutes';
 import {daysInWeek} from 'date-fns/constants';
 import {parseISO} from 'date-fns/parseISO';
 import {shiftDate} from '../server/src/calendar';
+import {
+  recheckNewAlbums,
+  REFRESH,
+  sweepArtists,
+} from '../server/src/catalogue/upkeep';
 import type {Context} from '../server/src/context';
 import {buildDueDrops} from '../server/src/drop/buildDrops';
 import {latestDueFriday} from '../server/src/drop/dropPeriods';
@@ -12,9 +17,10 @@ const SWEEP_PATIENCE_MS = 60_000;
 
 /** Moves on to the next Friday, until its drop is due for every listener, and builds it. */
 export async function runFriday(
-  {db, now}: Context,
+  context: Context,
   jumpTo: (instant: Date) => Promise<void>,
 ): Promise<void> {
+  const {db, now} = context;
   const {rows} = await db.query<{timezone: string}>(
     'select timezone from users union select $1',
     [Intl.DateTimeFormat().resolvedOptions().timeZone],
@@ -26,7 +32,9 @@ export async function runFriday(
   // Midnight first: once a drop is due, any read builds it, and what the sweep finds would be late.
   let instant = parseISO(friday);
   await jumpTo(instant);
-  await untilImported(db, SWEEP_PATIENCE_MS);
+  await sweepArtists(context);
+  await recheckNewAlbums(context);
+  await untilImported(db, {aheadOf: REFRESH, patienceMs: SWEEP_PATIENCE_MS});
 
   while (fridaysDueAt(instant).some(due => due < friday)) {
     instant = addMinutes(instant, 15);

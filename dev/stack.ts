@@ -1,3 +1,5 @@
+import cors from 'cors';
+import express from 'express';
 import type {Logger} from 'pino';
 import type {ApiContext} from '../server/src/context';
 import {createApi} from '../server/src/createApi';
@@ -6,19 +8,25 @@ import {createPool} from '../server/src/database/pool';
 import {createLog} from '../server/src/log';
 import {readSettings} from '../server/src/settings';
 import {startWorker} from '../server/src/startWorker';
-import {wrapApi, type ApiFault} from './apiFaults';
+import {misbehave, type ApiFault} from './apiFaults';
 import {openClock} from './clock';
 import {consoleRoutes} from './console/consoleRoutes';
 import {listen} from './listen';
 import {LIVE_SERVICES, localSettings, REAL_PACE} from './localSettings';
 import {startOutsideServices, type OutsideServices} from './outside';
 import type {Catalogue} from './outside/catalogue';
+import {RATE_LIMITS} from './outside/faults';
 import {startInbox, type Inbox, type Mail} from './outside/inbox';
 import {runFriday} from './runFriday';
 import {generateSample} from './sample';
 import {SetupError} from './SetupError';
 
 const RESTOCK_INTERVAL_MS = 10 * 60_000;
+
+const allowLocalBrowsers = cors({
+  origin: /^http:\/\/(localhost|127\.0\.0\.1|\[::1\]):\d+$/,
+  maxAge: 600,
+});
 
 export interface StackOptions {
   databaseUrl: string;
@@ -28,6 +36,8 @@ export interface StackOptions {
   port?: number;
   /** Paces the import as in production, and has the stand-ins enforce their limits. */
   realLimits?: boolean;
+  /** A web build to serve from the API's origin. Faults spare it. */
+  staticDir?: string;
   settings?: Record<string, string>;
   log?: Logger;
   onMail?(mail: Mail): void;
@@ -73,7 +83,7 @@ async function startParts(
   const restocking = setInterval(restock, RESTOCK_INTERVAL_MS);
   keep({stop: () => clearInterval(restocking)});
   if (options.realLimits) {
-    outside.faults.add('deezerQuota').add('musicBrainzLimit');
+    RATE_LIMITS.forEach(limit => outside.faults.add(limit));
   }
 
   const inbox = keep(await startInbox({onMail: options.onMail}));
@@ -104,7 +114,12 @@ async function startParts(
     },
   };
   outside.app.use(consoleRoutes({...controls, now}));
-  const {url} = keep(await listen(wrapApi(api.app, controls.apiFaults), port));
+  const front = express();
+  if (options.staticDir) {
+    front.use(express.static(options.staticDir));
+  }
+  front.use(allowLocalBrowsers, misbehave(controls.apiFaults), api.app);
+  const {url} = keep(await listen(front, port));
   return {...controls, context, apiUrl: url, consoleUrl: outside.url};
 }
 

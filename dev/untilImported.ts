@@ -3,19 +3,19 @@ import type {Queryable} from '../server/src/database/pool';
 
 const POLL_MS = 100;
 
-/** Waits until no import is left to run, and tells whether that came in time. */
+/** Waits until no import is left to run, or none `aheadOf` a priority. */
 export async function untilImported(
   db: Queryable,
-  patienceMs = Infinity,
-): Promise<boolean> {
+  {aheadOf = Infinity, patienceMs = Infinity} = {},
+): Promise<void> {
   for (let waited = 0; waited < patienceMs; waited += POLL_MS) {
     const {rowCount} = await db.query(
-      'select from imports where priority is not null limit 1',
+      'select from imports where priority < $1::float limit 1',
+      [aheadOf],
     );
     if (rowCount === 0) {
-      return true;
+      return;
     }
     await sleep(POLL_MS);
   }
-  return false;
 }

@@ -12,7 +12,7 @@ export async function checkPorts(ports: number[]): Promise<void> {
       await once(probe, 'listening').catch(({code}: NodeJS.ErrnoException) => {
         const problem = code === 'EADDRINUSE' ? 'taken' : `barred (${code})`;
         throw new SetupError(
-          `Port ${port} is ${problem}. Free it, or use other ports: PORT=${port < 4000 ? 4000 : 3000} npm run dev`,
+          `Port ${port} is ${problem}. Free it, or use other ports: PORT=${Math.min(...ports) + 10} npm run dev`,
         );
       });
       await once(probe.close(), 'close');

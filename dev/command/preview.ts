@@ -3,6 +3,7 @@ import {once} from 'node:events';
 import {join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import axios from 'axios';
+import {EXPO_CLI, expoEnvironment} from '../expo';
 import {SetupError} from '../SetupError';
 
 export interface Preview {
@@ -34,22 +35,11 @@ export function startPreview(port: number, apiUrl: string): Preview {
   const url = `http://localhost:${port}`;
   const metro = spawn(
     process.execPath,
-    [
-      require.resolve('expo/bin/cli'),
-      ...`start dev --web --localhost --port ${port}`.split(' '),
-    ],
+    [EXPO_CLI, ...`start dev --web --localhost --port ${port}`.split(' ')],
     {
       cwd: join(__dirname, '../..'),
       stdio: ['ignore', 'inherit', 'inherit'],
-      env: {
-        ...process.env,
-        BROWSER: 'none',
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        // Otherwise Expo downloads DevTools and announces itself on the network.
-        EXPO_UNSTABLE_HEADLESS: '1',
-        EXPO_PUBLIC_API_URL: apiUrl,
-      },
+      env: expoEnvironment(apiUrl),
     },
   );
   const exited = once(metro, 'exit');

@@ -36,6 +36,8 @@ const OUTAGES = {
 export const FAULTS = {...REFUSALS, ...QUIRKS, ...OUTAGES};
 export type Fault = keyof typeof FAULTS;
 
+export const RATE_LIMITS: Fault[] = ['deezerQuota', 'musicBrainzLimit'];
+
 /** Every fault under which an import can still finish. */
 export const SURVIVABLE_FAULTS = Object.keys({
   ...REFUSALS,

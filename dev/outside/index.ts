@@ -14,8 +14,10 @@ interface OutsideOptions {
   /** Dates replies and expires preview links. Rate limits run on real time. */
   now?(): Date;
   port?: number;
-  /** Shortens both rate limits' windows: 20 allows twenty times the real rates. */
-  limitScale?: number;
+  /** How many times its real rate each service allows. */
+  limitScale?: {deezer: number; musicBrainz: number};
+  /** Added to every request, in place of the way across the internet. */
+  latencyMs?: number;
 }
 
 export interface OutsideServices {
@@ -37,14 +39,18 @@ export async function startOutsideServices({
   catalogue,
   now = () => new Date(),
   port = 0,
-  limitScale = 1,
+  limitScale = {deezer: 1, musicBrainz: 1},
+  latencyMs,
 }: OutsideOptions): Promise<OutsideServices> {
   const library = indexCatalogue(catalogue);
-  const deezer = watchTraffic(50, 5000 / limitScale);
-  const musicBrainz = watchTraffic(1, 1000 / limitScale);
+  const deezer = watchTraffic(50, 5000 / limitScale.deezer);
+  const musicBrainz = watchTraffic(1, 1000 / limitScale.musicBrainz);
   const app = express().disable('etag');
   const {url, stop} = await listen(app, port);
   const world: World = {library, faults: new Set(), mediaUrl: url, now};
+  if (latencyMs) {
+    app.use((_request, _response, next) => setTimeout(next, latencyMs));
+  }
   app
     .use('/deezer', deezerRoutes(world, deezer))
     .use('/ws/2', musicBrainzRoutes(world, musicBrainz))
