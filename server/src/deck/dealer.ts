@@ -55,7 +55,7 @@ export async function startDealer(context: Context): Promise<Dealer> {
     ]);
     await catchUp(tx);
     const reasons = album
-      ? reasonsFor(new Taste(catalogue, listener), catalogue.resolve(album))
+      ? reasonsFor(new Taste(catalogue, listener))(catalogue.resolve(album))
       : [];
     return reasons.length === 0 && listener.shelvedIds.includes(albumId)
       ? [{kind: 'kept'}]

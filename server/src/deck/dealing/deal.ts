@@ -38,7 +38,7 @@ function hold(taste: Taste, isEligible: AlbumTest, cards: QueuedCard[]): Hand {
       .filter(isEligible);
     if (
       album &&
-      (undone || (taste.of(album) > 0 && !hand.hasArtistOf(album)))
+      (undone || (taste.reaches(album) && !hand.hasArtistOf(album)))
     ) {
       hand.add(album);
     }
@@ -78,8 +78,9 @@ export function deal(
     fill(taste, isEligible, hand);
   }
 
+  const reasonsOf = reasonsFor(taste);
   function toCard(album: IndexedAlbum): DealtCard {
-    const reasons = reasonsFor(taste, album);
+    const reasons = reasonsOf(album);
     return {
       albumId: album.id,
       undone: queue.cards.some(

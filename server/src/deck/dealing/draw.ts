@@ -8,10 +8,11 @@ import type {Taste} from './taste';
 
 /** Each band, best evidence first, then the ranks that it widens to when it runs thin. */
 function pilesFrom(taste: Taste, ranking: IndexedAlbum[]): IndexedAlbum[][] {
+  const evidenceOf = evidenceFor(taste);
   return bandsAt(taste.listener.distance, ranking.length).map(({from, to}) =>
     ranking
       .slice(from, to)
-      .map(album => ({album, evidence: evidenceFor(taste, album)}))
+      .map(album => ({album, evidence: evidenceOf(album)}))
       .sort((a, b) => b.evidence - a.evidence)
       .map(({album}) => album)
       .concat(ranking.slice(to), ranking.slice(0, from).reverse()),

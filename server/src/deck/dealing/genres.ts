@@ -2,73 +2,66 @@ import type {ArtistSlot} from '../index/ArtistTable';
 import type {CatalogueIndex} from '../index/CatalogueIndex';
 
 /** With every genre of 500 artists, a listener would match everything. */
-const MAX_ARTIST_GENRES = 20;
+const MAX_ARTIST_GENRES = 15;
+/** Against any number of artists' votes, the picks together keep this share. */
+const PICKS_SHARE = 0.25;
 
 /** Families so wide that naming one tells a listener little. */
-const BROAD_GENRES = new Set([
-  'alternative',
-  'alternative rock',
-  'classical',
-  'country',
-  'dance',
-  'electronic',
-  'experimental',
-  'folk',
-  'hip hop',
-  'instrumental',
-  'jazz',
-  'metal',
-  'pop',
-  'pop rock',
-  'punk',
-  'r&b',
-  'rock',
-]);
+const BROAD_GENRES = new Set(
+  [
+    ['rock', 'pop', 'pop rock', 'alternative rock', 'metal', 'punk'],
+    ['electronic', 'dance', 'hip hop', 'r&b', 'jazz', 'classical'],
+    ['folk', 'country', 'experimental', 'instrumental'],
+  ].flat(),
+);
 
 export const isBroad = (genre: string): boolean => BROAD_GENRES.has(genre);
 
-/** Each genre with its count, commonest first; ties keep their order. */
-export function countGenres(genres: string[]): [string, number][] {
-  const counts = new Map<string, number>();
-  for (const genre of genres) {
-    counts.set(genre, (counts.get(genre) ?? 0) + 1);
-  }
-  return [...counts].sort(([, a], [, b]) => b - a);
-}
+/** The fewer albums have a genre, the more it says about one that does. */
+export const rarityOf = (catalogue: CatalogueIndex, genre: string): number =>
+  Math.log1p(catalogue.albumCount / (catalogue.albumsIn(genre).length || 1));
 
 /** An artist's genres, strongest first; those of their albums if they have none. */
 export function soundOf(
   catalogue: CatalogueIndex,
   artist: ArtistSlot,
 ): string[] {
-  const genres = catalogue.artists.genresOf(artist);
-  return genres.length > 0
-    ? genres
-    : countGenres(
-        catalogue.albumsBy(artist).flatMap(album => catalogue.genresOf(album)),
-      ).map(([genre]) => genre);
+  const own = catalogue.artists.genresOf(artist);
+  if (own.length > 0) {
+    return own;
+  }
+  const albums = catalogue.albumsBy(artist);
+  return [...new Set(albums.flatMap(album => catalogue.genresOf(album)))];
 }
 
-/**
- * A listener's genres: their picks and their artists' commonest. Each has a
- * weight, the share of their artists who play it; the picks count as one artist.
- */
+/** Each genre with the votes of the artists and picks that name it, most first. */
+export function voteOnGenres(
+  picks: string[],
+  sounds: string[][],
+): [genre: string, votes: number][] {
+  const tally = new Map<string, number>();
+  const vote = (genres: string[], votes: number) =>
+    genres.forEach(genre => tally.set(genre, (tally.get(genre) ?? 0) + votes));
+
+  // A tie goes to the earlier vote, so every artist's strongest genre is first.
+  sounds.forEach(sound => vote(sound.slice(0, 1), 1));
+  vote(picks, Math.max(1, (PICKS_SHARE * sounds.length) / picks.length));
+  sounds.forEach(sound => vote(sound.slice(1), 1));
+  return [...tally].sort(([, a], [, b]) => b - a);
+}
+
+/** A listener's genres, the picks and their artists' commonest, each with its votes per voter. */
 export function weighGenres(
   picks: string[],
   sounds: string[][],
 ): Map<string, number> {
-  // Among equally common genres, every artist's strongest comes first.
-  const votes = countGenres([
-    ...picks,
-    ...sounds.flatMap(sound => sound.slice(0, 1)),
-    ...sounds.flatMap(sound => sound.slice(1)),
-  ]);
-  const picked = votes.filter(([genre]) => picks.includes(genre));
-  const others = votes.filter(([genre]) => !picks.includes(genre));
+  const voted = voteOnGenres(picks, sounds);
+  const picked = voted.filter(([genre]) => picks.includes(genre));
+  const others = voted.filter(([genre]) => !picks.includes(genre));
   return new Map(
-    [...picked, ...others.slice(0, MAX_ARTIST_GENRES)].map(([genre, count]) => [
+    [...picked, ...others.slice(0, MAX_ARTIST_GENRES)].map(([genre, votes]) => [
       genre,
-      count / (sounds.length + 1),
+      votes / (sounds.length + 1),
     ]),
   );
 }

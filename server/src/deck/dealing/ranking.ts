@@ -18,10 +18,10 @@ function gradeAlbums(taste: Taste): Uint16Array {
   }
   const grades = new Uint16Array(catalogue.albumCount);
   for (let album = 0; album < grades.length; album++) {
-    const artist = catalogue.artistOf(album);
+    const paths = taste.paths.withShelf(catalogue.artistOf(album));
     const genreCount = catalogue.genreCountOf(album);
     grades[album] = Math.ceil(
-      GRADES * taste.fromCounts(artist, genreCount, shared[album]!),
+      GRADES * taste.from(shared[album]!, genreCount, paths),
     );
   }
   return grades;

@@ -5,7 +5,7 @@ const NEAREST_RANK = 60;
 /** At "Discovery" every band is the lower half of the ranks down to this one. */
 export const FARTHEST_RANK = 1800;
 /** The distances at which the near, middle and far bands leave the top. */
-const DEPARTURES = [30, 15, 0];
+const DEPARTURES = [40, 20, 0];
 
 export interface Band {
   from: number;

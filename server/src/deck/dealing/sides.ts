@@ -1,9 +1,8 @@
-import {countGenres} from './genres';
+import {voteOnGenres} from './genres';
 import type {Taste} from './taste';
 
-const MAX_SIDES = 6;
 /** The cards of a deck that are shared out among the sides, by their size. */
-const RESERVED_CARDS = 12;
+const RESERVED_CARDS = 18;
 
 export interface Side {
   genre: string;
@@ -14,13 +13,11 @@ export interface Side {
 }
 
 /** The sides of a taste: each followed artist's strongest genre, and each pick. */
-export function sidesOf({follows, listener, genres}: Taste): Side[] {
-  const sides = countGenres([
-    ...[...follows.values()].flatMap(sound => sound.slice(0, 1)),
-    ...listener.pickedGenres,
-  ])
-    .filter(([genre]) => genres.has(genre))
-    .slice(0, MAX_SIDES);
+export function sidesOf({follows, listener}: Taste): Side[] {
+  const sides = voteOnGenres(
+    listener.pickedGenres,
+    [...follows.values()].map(sound => sound.slice(0, 1)),
+  ).slice(0, RESERVED_CARDS);
   const total = sides.reduce((sum, [, votes]) => sum + votes, 0);
   return sides.map(([genre, votes]) => ({
     genre,
