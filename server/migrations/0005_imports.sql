@@ -24,7 +24,8 @@ create index on awaited_imports (user_id);
 create table outside_services (
   name text primary key,
   next_request_at timestamptz not null default now(),
-  failures_in_a_row integer not null default 0
+  failures_in_a_row integer not null default 0,
+  failed_at timestamptz
 );
 insert into outside_services (name) values ('Deezer'), ('MusicBrainz');
 
@@ -45,6 +46,12 @@ create table deezer_albums (
   duration_sec integer,
   genres text[] not null,
   withdrawn boolean not null default false
+);
+
+-- Albums that were listed as too old to import, so that a later date does not make them new.
+create table old_albums (
+  id bigint primary key,
+  release_date date not null
 );
 
 create table release_groups (

@@ -12,7 +12,7 @@ const wholeNumber = (least: number, most: number) =>
     .min(least)
     .max(most);
 
-const workerSettingsSchema = z.object({
+const databaseSettingsSchema = z.object({
   DATABASE_URL: z.url({
     protocol: /^postgres(ql)?$/,
     error: 'must be a postgres:// address',
@@ -22,6 +22,9 @@ const workerSettingsSchema = z.object({
       error: 'must be debug, info, warn, error or silent',
     })
     .default('info'),
+});
+
+const workerSettingsSchema = databaseSettingsSchema.extend({
   /** Goes into the User-Agent, which MusicBrainz requires. */
   OPERATOR_CONTACT: z
     .string('must be an e-mail address or a URL, in ASCII')
@@ -46,6 +49,7 @@ const settingsSchema = workerSettingsSchema.extend({
   CODE_SECRET: z.string('must be at least 32 random characters').min(32),
 });
 
+export type DatabaseSettings = z.infer<typeof databaseSettingsSchema>;
 export type WorkerSettings = z.infer<typeof workerSettingsSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -73,6 +77,11 @@ function read<T>(schema: z.ZodType<T>, environment: Environment): T {
 export const readSettings = (environment: Environment): Settings =>
   read(settingsSchema, environment);
 
-/** For the worker and the catalogue commands, which neither listen nor send mail. */
+/** For the worker, which neither listens nor sends mail. */
 export const readWorkerSettings = (environment: Environment): WorkerSettings =>
   read(workerSettingsSchema, environment);
+
+/** For the catalogue commands, which leave all requests to the worker. */
+export const readDatabaseSettings = (
+  environment: Environment,
+): DatabaseSettings => read(databaseSettingsSchema, environment);

@@ -1,36 +1,46 @@
+import type {Pool} from 'pg';
+import type {Logger} from 'pino';
 import type {Context} from '../context';
 import {migrate} from '../database/migrate';
 import {createPool} from '../database/pool';
 import {createLog} from '../log';
-import type {WorkerSettings} from '../settings';
+import type {DatabaseSettings} from '../settings';
 
 /** Under the 30 s that most supervisors allow before they kill. */
 const STOP_DEADLINE_MS = 25_000;
+
+/** When either host vanishes without a word, the other gives up its connection and locks. */
+const SILENCE_LIMIT_MS = 60_000;
 
 const reasonOf = (error: unknown): string =>
   error instanceof AggregateError
     ? reasonOf(error.errors[0])
     : String(error instanceof Error ? error.message : error);
 
-async function openContext<S extends WorkerSettings>(settings: S) {
-  const log = createLog(settings.LOG_LEVEL);
-  const db = createPool(settings.DATABASE_URL, log);
-  await db.query('select 1').catch((error: unknown) => {
+async function openDatabase(url: string, log: Logger): Promise<Pool> {
+  const patient = createPool(url, log);
+  await patient.query('select 1').catch((error: unknown) => {
     throw new Error(`DATABASE_URL cannot be opened: ${reasonOf(error)}`);
   });
-  await migrate(db, log);
-  return {settings, db, log, now: () => new Date()};
+  await migrate(patient, log);
+  await patient.end();
+  return createPool(url, log, {
+    query_timeout: SILENCE_LIMIT_MS,
+    idle_in_transaction_session_timeout: SILENCE_LIMIT_MS,
+  });
 }
 
 /** Runs an entry point on a migrated database. A failure is one line and exit code 1. */
-export async function runProcess<S extends WorkerSettings>(
+export async function runProcess<S extends DatabaseSettings>(
   readSettings: (environment: NodeJS.ProcessEnv) => S,
-  main: (context: Context & {settings: S}) => Promise<void>,
+  main: (context: Omit<Context, 'settings'> & {settings: S}) => Promise<void>,
 ): Promise<void> {
   try {
-    const context = await openContext(readSettings(process.env));
-    await main(context);
-    await context.db.end();
+    const settings = readSettings(process.env);
+    const log = createLog(settings.LOG_LEVEL);
+    const db = await openDatabase(settings.DATABASE_URL, log);
+    await main({settings, db, log, now: () => new Date()});
+    await db.end();
   } catch (error) {
     console.error(reasonOf(error));
     process.exit(1);

@@ -1,7 +1,7 @@
 import type {Queryable} from '../database/pool';
+import {pendingSteps} from './queue/pendingSteps';
 import {queueSteps, requestSteps} from './queue/requestSteps';
 import {step, UPKEEP, type Step} from './queue/stepKinds';
-import {stepsOnTheirWay} from './queue/stepsOnTheirWay';
 
 // Listeners take turns in rounds: everyone's first few follows and genres
 // come before anyone's next few, so a long list delays no one but its owner.
@@ -69,13 +69,18 @@ export async function isBuilding(
     return false;
   }
   const steps = rows.flatMap(row => row.steps);
-  for await (const {priority} of stepsOnTheirWay(db, steps)) {
-    if (priority < UPKEEP) {
+  let isAnyHeldUp = false;
+  for await (const {priority, heldUp} of pendingSteps(db, steps)) {
+    if (priority < UPKEEP && !heldUp) {
       return true;
     }
+    isAnyHeldUp ||= priority < UPKEEP;
   }
-  await db.query('delete from awaited_imports where id = any($1)', [
-    rows.map(row => row.id),
-  ]);
+  // When a service is back the listener is building again, and so gets a new deal at the end.
+  if (!isAnyHeldUp) {
+    await db.query('delete from awaited_imports where id = any($1)', [
+      rows.map(row => row.id),
+    ]);
+  }
   return false;
 }

@@ -80,6 +80,13 @@ export async function runStep(
     return;
   }
   const urgency = queuedAt < UPKEEP ? 'newListener' : 'background';
+  async function continueAt(priority: number) {
+    await db.query('update imports set priority = $2 where key = $1', [
+      key,
+      priority,
+    ]);
+    await addJob(job.task_identifier, {key}, {jobKey: key, priority});
+  }
   try {
     const {
       keys,
@@ -94,16 +101,7 @@ export async function runStep(
     const priority = (await priorityOf(db, key)) ?? queuedAt;
     await requestSteps(db, after(priority, followUps), {now: context.now()});
     if (unfinished) {
-      await db.query('update imports set priority = $2 where key = $1', [
-        key,
-        priority + 1,
-      ]);
-      await addJob(
-        job.task_identifier,
-        {key},
-        {jobKey: key, priority: priority + 1},
-      );
-      return;
+      return await continueAt(priority + 1);
     }
     const awaited = followUps.filter(followUp => followUp.priority < UPKEEP);
     await db.query(
@@ -112,7 +110,9 @@ export async function runStep(
       [keys, context.now(), JSON.stringify(awaited)],
     );
   } catch (error) {
-    signal.throwIfAborted();
+    if (signal.aborted) {
+      return continueAt(queuedAt);
+    }
     const givesUp = job.attempts >= MAX_ATTEMPTS;
     await db.query(
       `update imports

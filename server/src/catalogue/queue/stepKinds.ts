@@ -11,6 +11,7 @@ export const STEP_KINDS = {
   matchConnection: {service: 'Deezer', freshDays: 30},
   matchGenreHit: {service: 'Deezer', freshDays: 90},
   identify: {service: 'MusicBrainz', freshDays: 90},
+  identifyByAlbums: {service: 'MusicBrainz', freshDays: 90},
   profile: {service: 'MusicBrainz', freshDays: 90},
   connections: {service: 'MusicBrainz', freshDays: 30},
   vet: {service: 'MusicBrainz', freshDays: 180},
@@ -24,6 +25,8 @@ export type StepKind = keyof typeof STEP_KINDS;
 /** Lower priorities run first. What a listener waits for lies below these two. */
 export const UPKEEP = 10_000;
 export const DEEPENING = 20_000;
+/** Puts a step back far enough for its batch to fill. */
+export const BATCH_DELAY = 5;
 
 export interface Step {
   /** The kind and its subject, such as `albums:27`. */

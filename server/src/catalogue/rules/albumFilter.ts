@@ -12,18 +12,19 @@ const MIN_DURATION_SEC = 25 * 60;
 const EXCLUDED_TYPES = ['compilation', 'live', 'remix'];
 
 const EXCLUDED_WORD =
-  /(?<![\p{L}\p{N}])(deluxe|re ?master(s|ed)?|expanded|anniversary|live|remix(es|ed)?|christmas|holidays?|singles?|(ao|en) vivo)(?![\p{L}\p{N}])/u;
+  /(?<![\p{L}\p{N}])(deluxe|re ?master(s|ed)?|expanded|anniversary|live|re ?mix(es|ed)?|christmas|holidays?|singles?|(ao|en) vivo)(?![\p{L}\p{N}])/u;
 
-const EDITION_MARK =
-  '(\\S+ edition|edition \\S+|bonus tracks?( version)?|re ?issued?)';
-const MARK_ANYWHERE = new RegExp(`(^| )${EDITION_MARK}( |$)`);
-const MARK_AT_END = new RegExp(` ${EDITION_MARK}( \\d{4})?$`);
+const EDITION_MARK = String.raw`(?!the )\S+ edition|edition (limitee|speciale|collector)|edicion especial|bonus (tracks?|version|tracks? version)|re ?issued?`;
+const MARK_AT_END = new RegExp(String.raw` (${EDITION_MARK})( \d{4})?$`);
+const MARK_IN_BRACKETS = new RegExp(
+  `(^| )(${EDITION_MARK})( |$)|^(the )?(extended|instrumentals?)( versions?| mixes)?$`,
+);
 const BRACKETED = /[([（【][^)\]）】]*/g;
 
 const hasEditionMark = (title: string) =>
   MARK_AT_END.test(foldName(title)) ||
   (title.match(BRACKETED) ?? []).some(part =>
-    MARK_ANYWHERE.test(foldName(part)),
+    MARK_IN_BRACKETS.test(foldName(part)),
   );
 
 /** A fact that is not known yet counts in the album's favour. */

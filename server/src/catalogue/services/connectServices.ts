@@ -19,14 +19,15 @@ export function connectServices(
     baseUrl: settings.DEEZER_URL,
     intervalMs: settings.DEEZER_INTERVAL_MS,
     oneAtATime: false,
-    tries: caller.urgency === 'waitingListener' ? 2 : 5,
+    backOff: caller.urgency === 'waitingListener' ? [0, 0] : [0, 2, 4, 8],
   });
   const toMusicBrainz = pacedTransport(context, caller, {
     service: 'MusicBrainz',
     baseUrl: settings.MUSICBRAINZ_URL,
     intervalMs: settings.MUSICBRAINZ_INTERVAL_MS,
     oneAtATime: true,
-    tries: 10,
+    // Its refusals come at random, and slowing down does not help.
+    backOff: Array<number>(9).fill(0),
   });
   return {
     ...context,

@@ -123,7 +123,7 @@ export function readReply<T>(schema: z.ZodType<T>, reply: Reply): T | null {
   if (reply.status !== 200) {
     throw new ServiceUnavailable(
       `Deezer answered HTTP ${reply.status}`,
-      reply.status === 429,
+      reply.status === 429 ? 'overQuota' : 'refused',
     );
   }
   const json = jsonOf('Deezer', reply);
@@ -135,7 +135,10 @@ export function readReply<T>(schema: z.ZodType<T>, reply: Reply): T | null {
     return null;
   }
   const message = `Deezer error ${error.code}: ${error.message}`;
-  throw [OVER_QUOTA, BUSY].includes(error.code)
-    ? new ServiceUnavailable(message, error.code === OVER_QUOTA)
+  if (error.code === OVER_QUOTA) {
+    throw new ServiceUnavailable(message, 'overQuota');
+  }
+  throw error.code === BUSY
+    ? new ServiceUnavailable(message)
     : new Error(message);
 }

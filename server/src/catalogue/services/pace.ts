@@ -1,6 +1,6 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import type {Queryable} from '../../database/pool';
-import {ServiceUnavailable} from './ServiceUnavailable';
+import {ServiceUnavailable, type Failure} from './ServiceUnavailable';
 
 export type ServiceName = 'Deezer' | 'MusicBrainz';
 
@@ -15,6 +15,8 @@ export type Urgency = keyof typeof BOOKING_HORIZON;
 const PAUSE_INTERVALS = 40;
 /** MusicBrainz refuses every other request on a normal day, so a short run means nothing. */
 const FAILURES_WHEN_DOWN = 20;
+/** Twenty time-outs would take minutes. */
+const FAILURES_PER_TIMEOUT = 5;
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 
@@ -61,7 +63,7 @@ export async function awaitTurn(
   }
 }
 
-export type Outcome = 'answered' | 'abandoned' | 'failed' | 'overQuota';
+export type Outcome = 'answered' | 'abandoned' | Failure;
 
 /** Records how a request went. A service that is down, or says that we are over its quota, gets a pause. */
 export async function endTurn(
@@ -84,7 +86,7 @@ export async function endTurn(
   } else if (outcome !== 'abandoned') {
     await db.query(
       `update outside_services
-       set failures_in_a_row = failures_in_a_row + 1,
+       set failures_in_a_row = failures_in_a_row + $5, failed_at = clock_timestamp(),
            next_request_at = case when $2 or failures_in_a_row >= $3
              then greatest(next_request_at, clock_timestamp() + $4 * interval '1 ms')
              else next_request_at end
@@ -94,14 +96,17 @@ export async function endTurn(
         outcome === 'overQuota',
         FAILURES_WHEN_DOWN,
         PAUSE_INTERVALS * intervalMs,
+        outcome === 'timedOut' ? FAILURES_PER_TIMEOUT : 1,
       ],
     );
   }
 }
 
+/** A service that no one has tried lately may well be back. */
 export async function servicesDown(db: Queryable): Promise<ServiceName[]> {
   const {rows} = await db.query<{name: ServiceName}>(
-    'select name from outside_services where failures_in_a_row >= $1 order by name',
+    `select name from outside_services
+     where failures_in_a_row >= $1 and failed_at > now() - interval '2 minutes' order by name`,
     [FAILURES_WHEN_DOWN],
   );
   return rows.map(row => row.name);

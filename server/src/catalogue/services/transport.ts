@@ -1,4 +1,5 @@
-import axios from 'axios';
+import {setTimeout as sleep} from 'node:timers/promises';
+import axios, {AxiosError, isAxiosError} from 'axios';
 import {version} from '../../../package.json';
 import type {Context} from '../../context';
 import {
@@ -33,7 +34,8 @@ export interface Caller {
 
 interface Endpoint extends Pace {
   baseUrl: string;
-  tries: number;
+  /** Before each further try, in intervals. */
+  backOff: number[];
 }
 
 export function pacedTransport(
@@ -52,6 +54,7 @@ export function pacedTransport(
         validateStatus: null,
         // Following a redirect would be a second request in one turn.
         maxRedirects: 0,
+        proxy: false,
         maxContentLength: MAX_REPLY_BYTES,
         timeout: REQUEST_TIMEOUT_MS,
         signal,
@@ -60,8 +63,11 @@ export function pacedTransport(
       return {status, body: data, location: headers.location ?? null};
     } catch (error) {
       signal.throwIfAborted();
+      const timedOut =
+        isAxiosError(error) && error.code === AxiosError.ECONNABORTED;
       throw new ServiceUnavailable(
         `${endpoint.service} did not answer (${error})`,
+        timedOut ? 'timedOut' : 'refused',
       );
     }
   }
@@ -69,7 +75,8 @@ export function pacedTransport(
   return async (path, query, read) => {
     const url = new URL(endpoint.baseUrl.replace(/\/$/, '') + path);
     url.search = query.toString();
-    for (let triesLeft = endpoint.tries - 1; ; triesLeft--) {
+    for (let retries = 0; ; retries++) {
+      const backOff = endpoint.backOff[retries];
       await awaitTurn(db, endpoint, urgency, signal);
       let outcome: Outcome = 'abandoned';
       try {
@@ -80,13 +87,14 @@ export function pacedTransport(
         if (!(error instanceof ServiceUnavailable)) {
           throw error;
         }
-        outcome = error.overQuota ? 'overQuota' : 'failed';
-        if (triesLeft === 0) {
+        outcome = error.failure;
+        if (backOff === undefined) {
           throw error;
         }
       } finally {
         await endTurn(db, endpoint, outcome);
       }
+      await sleep(backOff * endpoint.intervalMs, undefined, {signal});
     }
   };
 }

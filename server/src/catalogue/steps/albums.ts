@@ -1,18 +1,18 @@
+import type {CalendarDate} from '@tapedrop/contract';
 import {groupBy, orderBy, sortBy} from 'es-toolkit';
 import {oldestDateWanted} from '../importDates';
 import type {StepResult} from '../queue/runStep';
-import {step} from '../queue/stepKinds';
+import {BATCH_DELAY, step, type Step} from '../queue/stepKinds';
 import {isOneAct, rejectionOf} from '../rules/albumFilter';
 import {earliest, recordsAmong, titleKey} from '../rules/sameRecord';
 import type {ImportContext} from '../services/connectServices';
 import {copyIdsOf, saveRecord, withdrawAlbum} from '../store/albums';
+import {withOldDates} from '../store/oldAlbums';
 import type {AlbumCopy, ListedAlbum} from '../types';
 
 const MAX_COPIES = 6;
 /** A deck takes one album per artist, so other artists come before an artist's second. */
 const PRIORITY_PER_ALBUM = 20;
-/** Leaves time for a batch to fill. */
-const BATCH_DELAY = 5;
 
 type CopyListing = Pick<ListedAlbum, 'id' | 'releaseDate'>;
 
@@ -30,10 +30,10 @@ const copiesNamed = (subject: string): CopyListing[] =>
 const dateOf = (copy?: CopyListing) => copy?.releaseDate ?? '';
 
 /** Titles with a recent copy, newest first. The oldest copy stays in, since it may date the record. */
-function recentTitles(listed: ListedAlbum[], now: Date): ListedAlbum[][] {
-  const since = oldestDateWanted(now);
+function recentTitles(listed: ListedAlbum[], since: CalendarDate) {
+  const oldestFirst = sortBy(listed, [dateOf, 'id']);
   const titles = Object.values(
-    groupBy(sortBy(listed, [dateOf, 'id']), copy => `=${titleKey(copy.title)}`),
+    groupBy(oldestFirst, copy => titleKey(copy.title)),
   )
     .filter(copies => dateOf(copies.at(-1)) >= since)
     .map(copies => copies.toSpliced(1, copies.length - MAX_COPIES));
@@ -45,9 +45,10 @@ export async function listAlbums(
   {db, deezer, now}: ImportContext,
   artistId: number,
 ): Promise<StepResult> {
-  const listed = (await deezer.albumsOf(artistId)).filter(
-    album => rejectionOf(album) === null,
-  );
+  const since = oldestDateWanted(now());
+  const releases = await deezer.albumsOf(artistId);
+  const albums = releases.filter(release => rejectionOf(release) === null);
+  const listed = await withOldDates(db, albums, since);
   const {rows: goneOrBack} = await db.query<{id: number}>(
     `select id from albums join deezer_albums on album_id = id
      where artist_id = $1 and (hidden_reason is null or withdrawn)
@@ -56,7 +57,7 @@ export async function listAlbums(
   );
   return {
     followUps: [
-      ...recentTitles(listed, now()).map((copies, index) =>
+      ...recentTitles(listed, since).map((copies, index) =>
         step('album', nameCopies(copies), index * PRIORITY_PER_ALBUM),
       ),
       ...goneOrBack.map(({id}) => step('recheck', id, PRIORITY_PER_ALBUM)),
@@ -64,34 +65,32 @@ export async function listAlbums(
   };
 }
 
-async function importCopies(context: ImportContext, listings: CopyListing[]) {
+async function readCopies({deezer}: ImportContext, listings: CopyListing[]) {
   const copies: AlbumCopy[] = [];
   for (const listing of listings) {
-    const copy = await context.deezer.album(listing.id);
+    const copy = await deezer.album(listing.id);
     if (copy && isOneAct(copy.artist)) {
       const releaseDate = earliest([copy.releaseDate, listing.releaseDate]);
       copies.push({...copy, releaseDate});
     }
   }
-  const saved = [];
-  for (const record of recordsAmong(copies)) {
-    saved.push({id: await saveRecord(context, record), by: record.artist.id});
-  }
-  return saved;
+  return copies;
 }
 
 export async function importAlbum(
   context: ImportContext,
   subject: string,
 ): Promise<StepResult> {
-  const saved = await importCopies(context, copiesNamed(subject));
-  return {
-    followUps: saved.flatMap(album => [
-      step('vet', album.id, BATCH_DELAY),
-      step('identify', album.by, 3 * BATCH_DELAY),
-      step('artist', album.by, 2 * PRIORITY_PER_ALBUM),
-    ]),
-  };
+  const copies = await readCopies(context, copiesNamed(subject));
+  const followUps: Step[] = [];
+  for (const record of recordsAmong(copies)) {
+    followUps.push(
+      step('vet', await saveRecord(context, record), BATCH_DELAY),
+      step('identify', record.artist.id, 3 * BATCH_DELAY),
+      step('artist', record.artist.id, 2 * PRIORITY_PER_ALBUM),
+    );
+  }
+  return {followUps};
 }
 
 /** Reads a stored album again: its tracks may have unlocked, or Deezer may have dropped it. */
@@ -101,7 +100,11 @@ export async function recheckAlbum(
 ): Promise<void> {
   const ids = await copyIdsOf(context.db, albumId);
   const listings = ids.map(id => ({id, releaseDate: null}));
-  if ((await importCopies(context, listings)).length === 0) {
+  const copies = await readCopies(context, listings);
+  if (copies.length === 0) {
     await withdrawAlbum(context, albumId);
+  }
+  for (const record of recordsAmong(copies)) {
+    await saveRecord(context, record);
   }
 }

@@ -13,7 +13,7 @@ import {
 } from '../store/profiles';
 import type {ArtistProfile} from '../types';
 import {ensureGenreNames} from './genres';
-import {identifyByTitles, identitiesOf} from './identify';
+import {identitiesByLinks, mbidByTitles} from './identities';
 
 const isFresh = (stored: StoredProfile | undefined, now: Date) =>
   stored && stored.fetchedAt > subDays(now, STEP_KINDS.connections.freshDays);
@@ -26,8 +26,8 @@ async function mbidOf(context: ImportContext, artistId: number) {
   if (rows[0]?.mbid) {
     return rows[0].mbid;
   }
-  const [identity] = await identitiesOf(context, [artistId]);
-  return identity && (identity.mbid ?? identifyByTitles(context, identity));
+  const [identity] = await identitiesByLinks(context, [artistId]);
+  return identity && (identity.mbid ?? mbidByTitles(context, identity));
 }
 
 async function profileOf(context: ImportContext, artistId: number) {
@@ -51,9 +51,7 @@ async function knownConnections(db: Queryable, source: ArtistProfile) {
   const linkedTo = (profiles: (ArtistProfile | null)[]) =>
     readProfiles(
       db,
-      profiles.flatMap(profile =>
-        profile ? [profile.mbid, ...profile.links.map(link => link.mbid)] : [],
-      ),
+      profiles.flatMap(profile => profile?.links.map(link => link.mbid) ?? []),
     );
   const firstHop = await linkedTo([source]);
   const secondHop = await linkedTo(firstHop.map(row => row.profile));
@@ -61,7 +59,7 @@ async function knownConnections(db: Queryable, source: ArtistProfile) {
   const profiles = new Map(rows.map(row => [row.mbid, row.profile]));
   return connectionsOf(source, profiles).map(connection => ({
     connection,
-    stored: rows.find(row => row.mbid === connection.mbid),
+    stored: rows.find(row => row.profile?.mbid === connection.mbid),
   }));
 }
 
@@ -79,7 +77,7 @@ export async function importConnections(
   let known = await knownConnections(db, source);
   const next = known.find(({stored}) => !isFresh(stored, now));
   if (next) {
-    await refreshProfile(context, next.connection.mbid);
+    await refreshProfile(context, next.stored?.mbid ?? next.connection.mbid);
     known = await knownConnections(db, source);
   }
   const complete = known.every(({stored}) => isFresh(stored, now));

@@ -1,4 +1,4 @@
-import {orderBy, uniq} from 'es-toolkit';
+import {orderBy, sortBy, uniq} from 'es-toolkit';
 import type {StepResult} from '../queue/runStep';
 import {step} from '../queue/stepKinds';
 import {isOneAct} from '../rules/albumFilter';
@@ -29,7 +29,10 @@ async function findByTitle(
   {deezer}: ImportContext,
   records: {artistName: string; title: string}[],
 ) {
-  for (const {artistName, title} of records.slice(0, MAX_TRIES)) {
+  const selfTitledLast = sortBy(records, [
+    record => isSameName(record.title, record.artistName),
+  ]);
+  for (const {artistName, title} of selfTitledLast.slice(0, MAX_TRIES)) {
     const hit = (await deezer.searchAlbums(artistName, title)).find(
       album =>
         isSameName(album.artist.name, artistName) &&

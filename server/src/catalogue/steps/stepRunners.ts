@@ -5,7 +5,7 @@ import {importAlbum, listAlbums, recheckAlbum} from './albums';
 import {importArtist, importNeighbours, importRelated} from './artists';
 import {importConnections} from './connections';
 import {importGenreNames, searchGenre, searchGenreSpan} from './genres';
-import {describeByLookup, identifyArtists} from './identify';
+import {describeByLookup, identifyArtists, identifyByAlbums} from './identify';
 import {matchConnection, matchGenreHit} from './match';
 import {vetAlbums} from './vet';
 
@@ -24,6 +24,7 @@ export const STEP_RUNNERS: Record<StepKind, StepRunner> = {
   matchConnection,
   matchGenreHit,
   identify: {batchSize: 50, run: identifyArtists},
+  identifyByAlbums: {batchSize: 50, run: identifyByAlbums},
   profile: describeByLookup,
   connections: byId(importConnections),
   vet: {batchSize: 20, run: vetAlbums},

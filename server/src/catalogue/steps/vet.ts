@@ -1,14 +1,17 @@
 import {uniq} from 'es-toolkit';
+import type {StepResult} from '../queue/runStep';
+import {BATCH_DELAY, step} from '../queue/stepKinds';
 import type {ImportContext} from '../services/connectServices';
 import {judgeAgain} from '../store/evidence';
 import {saveReleaseGroups} from '../store/releaseGroups';
 import {ensureGenreNames} from './genres';
+import {identitiesByAlbums} from './identities';
 
 /** Asks MusicBrainz what Deezer does not tell: first release dates, live and best-of records, fine genres. */
 export async function vetAlbums(
   context: ImportContext,
   albumIds: number[],
-): Promise<void> {
+): Promise<StepResult> {
   const {db, musicBrainz} = context;
   const {rows: albums} = await db.query<{
     artistId: number;
@@ -21,7 +24,15 @@ export async function vetAlbums(
   );
   await ensureGenreNames(context);
   await saveReleaseGroups(db, await musicBrainz.albumsNamed(albums));
-  for (const artistId of uniq(albums.map(album => album.artistId))) {
+  const artistIds = uniq(albums.map(album => album.artistId));
+  for (const artistId of artistIds) {
     await judgeAgain(context, artistId);
   }
+  const found = await identitiesByAlbums(db, artistIds);
+  return {
+    // After `identify`, since a link is the better proof.
+    followUps: found.map(({id}) =>
+      step('identifyByAlbums', id, 4 * BATCH_DELAY),
+    ),
+  };
 }

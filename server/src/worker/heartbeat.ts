@@ -1,16 +1,17 @@
-import {setTimeout as sleep} from 'node:timers/promises';
-import type {Context} from './context';
+import type {Context} from '../context';
+import type {Queryable} from '../database/pool';
+import {pause} from './pause';
 
-const BEAT_MS = 1000;
+const BEAT_MS = 2000;
 const DEAD_AFTER_MS = 8000;
 
 /**
  * graphile-worker leaves a killed worker's jobs locked for four hours. So each
- * worker reports that its pools live, and frees the jobs of any that fell silent.
+ * pool reports that it lives, and frees the jobs of any that fell silent.
  */
 export async function keepHeartbeat(
   {db, log}: Context,
-  poolIds: string[],
+  poolId: string,
   signal: AbortSignal,
 ): Promise<void> {
   // After a database outage everyone looks dead, until they have had time to report.
@@ -18,9 +19,9 @@ export async function keepHeartbeat(
   while (!signal.aborted) {
     try {
       await db.query(
-        `insert into worker_heartbeats select unnest($1::text[]), now()
+        `insert into worker_heartbeats values ($1, now())
          on conflict (pool_id) do update set beat_at = now()`,
-        [poolIds],
+        [poolId],
       );
       if (performance.now() - heardSince > 2 * BEAT_MS) {
         await db.query(
@@ -37,11 +38,11 @@ export async function keepHeartbeat(
       log.warn({err}, 'heartbeat failed');
       heardSince = performance.now();
     }
-    await sleep(BEAT_MS, undefined, {signal}).catch(() => {});
+    await pause(BEAT_MS, signal);
   }
 }
 
-export async function isAnyWorkerAlive(db: Context['db']): Promise<boolean> {
+export async function isAnyWorkerAlive(db: Queryable): Promise<boolean> {
   const {rowCount} = await db.query(
     "select from worker_heartbeats where beat_at >= now() - $1 * interval '1 ms'",
     [DEAD_AFTER_MS],

@@ -8,21 +8,19 @@ const FAILURES_WORTH_WAITING_OUT = 3;
 
 const isOver = (state: StepState) => state.priority === null;
 
-/** Those of these steps and their follow-ups that have yet to run, and that nothing holds up. */
-export async function* stepsOnTheirWay(
+/** Those of these steps and their follow-ups that have yet to run. One is held up if it keeps failing or its service is down. */
+export async function* pendingSteps(
   db: Queryable,
   steps: Step[],
-): AsyncGenerator<Step> {
+): AsyncGenerator<Step & {heldUp: boolean}> {
   const down = await servicesDown(db);
   for await (const level of stepsNotDone(db, steps, isOver)) {
     for (const {key, state} of level) {
-      if (
-        state &&
-        state.priority !== null &&
-        state.failures < FAILURES_WORTH_WAITING_OUT &&
-        !down.includes(serviceOf(key))
-      ) {
-        yield {key, priority: state.priority};
+      if (state && state.priority !== null) {
+        const heldUp =
+          state.failures >= FAILURES_WORTH_WAITING_OUT ||
+          down.includes(serviceOf(key));
+        yield {key, priority: state.priority, heldUp};
       }
     }
   }
