@@ -1,7 +1,10 @@
 import {createBackendService} from '../../src/services/BackendService';
+import {showDueFridayNotice} from '../../src/services/fridayNotice';
 import type {Ports} from '../../src/types/ports';
+import {createBrowserBackgroundTask} from './browserBackgroundTask';
 import {createBrowserNotifications} from './browserNotifications';
 import {createBrowserPlayer} from './browserPlayer';
+import {createLocalPush} from './localPush';
 
 const SESSION_KEY = 'keychain';
 
@@ -16,7 +19,11 @@ function listenTo(
 }
 
 export function createBrowserPorts(apiUrl: string): Ports {
-  return {
+  const push = createLocalPush(createBrowserNotifications());
+  // Type pushFriday(3) in the browser's console.
+  Object.assign(window, {pushFriday: push.pushFriday});
+
+  const ports: Ports = {
     backend: createBackendService(apiUrl),
     player: createBrowserPlayer(),
     notifications: createBrowserNotifications(),
@@ -46,7 +53,9 @@ export function createBrowserPorts(apiUrl: string): Ports {
         ),
     },
     haptics: {tick: () => navigator.vibrate?.(10)},
-    backgroundTask: {schedule: async () => {}, cancel: async () => {}}, // SEAM
+    backgroundTask: createBrowserBackgroundTask(() =>
+      showDueFridayNotice(ports),
+    ),
     links: {
       async open(url) {
         if (!url.startsWith('https:')) {
@@ -60,6 +69,8 @@ export function createBrowserPorts(apiUrl: string): Ports {
       timezone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
       region: () => navigator.language.match(/-([A-Z]{2})\b/)?.[1] ?? null,
     },
+    push,
     analytics: {track: event => console.info('analytics', event)},
   };
+  return ports;
 }

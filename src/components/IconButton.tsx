@@ -4,7 +4,13 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import {colors, DISABLED_OPACITY, TOUCH_TARGET, type Color} from '../theme';
+import {
+  colors,
+  DISABLED_OPACITY,
+  PRESSED_OPACITY,
+  TOUCH_TARGET,
+  type Color,
+} from '../theme';
 import Icon, {type IconName} from './Icon';
 
 interface IconButtonProps {
@@ -53,7 +59,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: TOUCH_TARGET / 2,
   },
-  pressed: {opacity: 0.7, transform: [{scale: 0.9}]},
+  pressed: {opacity: PRESSED_OPACITY, transform: [{scale: 0.9}]},
   disabled: {opacity: DISABLED_OPACITY},
 });
 

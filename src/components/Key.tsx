@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   face: {
+    flexGrow: 1,
     minHeight: 52,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,10 +1,15 @@
-import {ActivityIndicator, ScrollView, StyleSheet} from 'react-native';
+import {
+  ActivityIndicator,
+  ScrollView,
+  StyleSheet,
+  type ScrollViewProps,
+} from 'react-native';
 import {colors, space} from '../theme';
 import Icon, {type IconName} from './Icon';
 import Key from './Key';
 import Label from './Label';
 
-interface StatusPanelProps {
+interface StatusPanelProps extends Pick<ScrollViewProps, 'refreshControl'> {
   /** Without an icon, a spinner turns. */
   icon?: IconName;
   title: string;
@@ -13,8 +18,17 @@ interface StatusPanelProps {
 }
 
 /** What a screen shows while it is loading, empty or stuck. */
-const StatusPanel = ({icon, title, hint, action}: StatusPanelProps) => (
-  <ScrollView contentContainerStyle={styles.panel}>
+const StatusPanel = ({
+  icon,
+  title,
+  hint,
+  action,
+  refreshControl,
+}: StatusPanelProps) => (
+  <ScrollView
+    keyboardShouldPersistTaps="handled"
+    refreshControl={refreshControl}
+    contentContainerStyle={styles.panel}>
     {icon ? (
       <Icon name={icon} size={56} color="muted" />
     ) : (

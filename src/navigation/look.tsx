@@ -1,10 +1,19 @@
 import type {BottomTabNavigationOptions} from '@react-navigation/bottom-tabs';
 import {DarkTheme, type Theme} from '@react-navigation/native';
-import Icon, {type IconName} from '../components/Icon';
+import type {NativeStackNavigationOptions} from '@react-navigation/native-stack';
+import type {TFunction} from 'i18next';
+import Icon from '../components/Icon';
 import Label from '../components/Label';
 import {colors, space} from '../theme';
 
 const TAB_BAR_HEIGHT = 58;
+
+const TAB_ICONS = {
+  Friday: 'calendar-star',
+  Deck: 'cassette',
+  Shelf: 'disc',
+  Settings: 'tune-vertical',
+} as const;
 
 export const navigationTheme: Theme = {
   ...DarkTheme,
@@ -18,26 +27,42 @@ export const navigationTheme: Theme = {
   },
 };
 
-export const tabBarLook = (
+export const stackLook: NativeStackNavigationOptions = {
+  headerShown: false,
+  animationTypeForReplace: 'pop',
+};
+
+const tint = (focused: boolean) => (focused ? 'yellow' : 'muted');
+
+export const tabLook = (
+  t: TFunction,
+  tab: keyof typeof TAB_ICONS,
   bottomInset: number,
 ): BottomTabNavigationOptions => ({
   headerShown: false,
   tabBarLabelPosition: 'below-icon',
   tabBarStyle: {height: TAB_BAR_HEIGHT + bottomInset},
-  tabBarBadgeStyle: {color: colors.ink, end: -space.sm},
-});
-
-const tint = (focused: boolean) => (focused ? 'yellow' : 'muted');
-
-export const tabLook = (
-  title: string,
-  icon: IconName,
-): BottomTabNavigationOptions => ({
-  tabBarAccessibilityLabel: title,
-  tabBarIcon: ({focused}) => <Icon name={icon} color={tint(focused)} />,
+  tabBarAccessibilityLabel: t(`common.tabs.${tab}`),
+  tabBarIcon: ({focused}) => (
+    <Icon name={TAB_ICONS[tab]} color={tint(focused)} />
+  ),
   tabBarLabel: ({focused}) => (
     <Label variant="caption" color={tint(focused)} maxFontSizeMultiplier={1.2}>
-      {title}
+      {t(`common.tabs.${tab}`)}
     </Label>
   ),
 });
+
+export const badgeLook = (
+  t: TFunction,
+  count: number,
+): BottomTabNavigationOptions =>
+  count > 0
+    ? {
+        tabBarBadge: count,
+        tabBarBadgeStyle: {color: colors.ink, end: -space.sm},
+        tabBarAccessibilityLabel: t('friday.badgedTab', {
+          albums: t('friday.albums', {count}),
+        }),
+      }
+    : {};

@@ -3,6 +3,12 @@ import i18n from '../i18n';
 import type {Ports} from '../types/ports';
 import {openAccountStorage} from './AccountStorage';
 
+export const wordFridayNotice = (albumCount: number) => ({
+  id: 'friday',
+  title: i18n.t('friday.noticeTitle'),
+  body: i18n.t('friday.notice', {count: albumCount}),
+});
+
 /** Shows this week's notice if the server has one due, once. It runs with no screen and no store open. */
 export async function showDueFridayNotice({
   backend,
@@ -23,11 +29,7 @@ export async function showDueFridayNotice({
   const account = openAccountStorage(storage, session.userId);
   const announcedWeek = account.cache<CalendarDate>('announcedWeek');
   if ((await announcedWeek.load()) !== notice.weekOf) {
-    await notifications.show({
-      id: 'friday',
-      title: i18n.t('friday.noticeTitle'),
-      body: i18n.t('friday.notice', {count: notice.albumCount}),
-    });
+    await notifications.show(wordFridayNotice(notice.albumCount));
     await announcedWeek.save(notice.weekOf);
   }
 }

@@ -16,6 +16,8 @@ export const colors = {
   yellow: '#FFD02E',
   yellowEdge: '#A88400',
   pink: '#FF8FAE',
+  glare: '#FFFFFF2E',
+  disc: '#CFD2DB',
   tape: '#5B3A26',
   scrim: '#000000A6',
 } as const;
@@ -47,6 +49,7 @@ export const typography = {
     textTransform: 'uppercase',
   },
   title: {fontFamily: fonts.strong, fontSize: 16, lineHeight: 21},
+  subtitle: {fontFamily: fonts.strong, fontSize: 14, lineHeight: 18},
   body: {fontFamily: fonts.regular, fontSize: 16, lineHeight: 23},
   detail: {fontFamily: fonts.regular, fontSize: 14, lineHeight: 19},
   caption: {fontFamily: fonts.strong, fontSize: 13, lineHeight: 17},
@@ -57,5 +60,7 @@ export const space = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24} as const;
 export const radius = {sm: 4, md: 8, lg: 12, sheet: 20} as const;
 
 export const TOUCH_TARGET = 44;
+
+export const PRESSED_OPACITY = 0.7;
 
 export const DISABLED_OPACITY = 0.4;

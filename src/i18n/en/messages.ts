@@ -38,6 +38,7 @@ export default {
   edits_waiting: "Can't sync just now. Your changes are saved on this phone.",
   storage_failed:
     "Can't use this phone's storage. Free some space, then reopen Tapedrop.",
+  link_failed: 'No app or browser on this phone would open that link.',
   preview_missing: 'No preview available',
   preview_offline: 'Offline, preview unavailable',
   preview_failed: "That preview wouldn't play. Try again.",

@@ -1,0 +1,35 @@
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
+import {useConditions} from '../stores/hooks';
+import type {Freshness} from '../stores/mirror';
+import {colors} from '../theme';
+import Icon from './Icon';
+import Label from './Label';
+
+/** Says, beside a page's title, that what is on show may not be the newest. */
+const SyncMark = ({source}: {source: Freshness}) => {
+  const {t} = useTranslation();
+  const online = useConditions(conditions => conditions.online);
+
+  if (online && source.refreshing) {
+    return (
+      <ActivityIndicator
+        aria-label={t('common.updating')}
+        color={colors.displayLight}
+      />
+    );
+  }
+  if (online && !source.failure) {
+    return null;
+  }
+  return (
+    <>
+      <Icon name="cloud-off-outline" size={18} color="muted" />
+      <Label variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
+        {t(online ? 'common.outOfDate' : 'common.offline')}
+      </Label>
+    </>
+  );
+};
+
+export default SyncMark;

@@ -1,0 +1,42 @@
+export default {
+  taste: 'Your taste',
+  service: 'Listening service',
+  following: 'Following {{count}}',
+  permissions: 'Notifications and privacy',
+  notify: 'Friday notification',
+  notifyDetail: 'When your artists have new albums',
+  notificationsOff: 'Notifications are off in system settings',
+  analytics: 'Share usage analytics',
+  analyticsDetail: 'Counts your keeps and skips, nothing else',
+  account: 'Account',
+  signOut: 'Sign out',
+  signOutQuestion: 'Sign out?',
+  unsent_zero: 'All your changes have now reached Tapedrop.',
+  unsent_one:
+    "{{count}} change hasn't reached Tapedrop yet. It waits on this phone until you sign in here again.",
+  unsent_other:
+    "{{count}} changes haven't reached Tapedrop yet. They wait on this phone until you sign in here again.",
+  signOutNow: 'Sign out now',
+  delete: 'Delete account',
+  deleteQuestion: 'Erase everything?',
+  deleteWarning:
+    "Your account, artists, genres, shelf and history are deleted from Tapedrop and from this phone. This can't be undone.",
+  deleteForGood: 'Delete my account',
+  credit:
+    'Albums, covers and previews come from Deezer. Artist connections and genres come from MusicBrainz.',
+  save: 'Save',
+  discardQuestion: 'Leave without saving?',
+  discardWarning: 'Your genres will stay as they were.',
+  discard: 'Discard changes',
+  ties: {
+    members: 'Members:',
+    formerMembers: 'Former members:',
+    bands: 'Plays in:',
+    formerBands: 'Played in:',
+    solo: 'Solo projects:',
+    side_project: 'Side projects:',
+    collaborator: 'Collaborators:',
+  },
+  findingTies: 'Looking for connected artists',
+  noTies: 'No connected artists known',
+};
