@@ -8,7 +8,9 @@ export const catalogueIdSchema = z
 export const uuidSchema = z.guid('is not a UUID').toLowerCase();
 
 /** `YYYY-MM-DD`. Never turned into an instant, which would shift it by zone. */
-export const calendarDateSchema = z.iso.date('is not a date like 2027-01-08');
+export const calendarDateSchema = z.iso
+  .date('is not a date like 2027-01-08')
+  .refine(date => !date.startsWith('0000'), 'has the year 0, which never was');
 export type CalendarDate = z.infer<typeof calendarDateSchema>;
 
 export const instantSchema = z.iso.datetime({offset: true});

@@ -1,5 +1,5 @@
 import {userInfo} from 'node:os';
-import {Pool, types, type PoolClient} from 'pg';
+import {Pool, types, type PoolClient, type PoolConfig} from 'pg';
 import type {Logger} from 'pino';
 
 // pg would turn a date into local midnight, and a bigint into a string.
@@ -15,13 +15,19 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 /** The pool, or one connection inside a transaction. */
 export type Queryable = Pick<Pool, 'query'>;
 
-export function createPool(databaseUrl: string, log: Logger): Pool {
+export function createPool(
+  databaseUrl: string,
+  log: Logger,
+  config?: PoolConfig,
+): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
     // Statements that are not awaited one by one share a round trip.
     pipeline: true,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...config,
   });
   const logLoss = (err: Error) => log.warn({err}, 'database connection lost');
   pool.on('error', logLoss);

@@ -38,6 +38,7 @@ export async function startTestServer({
 
   return {
     url,
+    app: api.app,
     db,
     context,
     guest: supertest.agent(url),
