@@ -63,7 +63,8 @@ const Paper = ({
               role="heading"
               variant="marker"
               color="ink"
-              maxFontSizeMultiplier={1.3}>
+              maxFontSizeMultiplier={1.3}
+              style={styles.title}>
               {title}
             </Label>
             {subtitle !== undefined && (
@@ -121,7 +122,8 @@ const styles = StyleSheet.create({
   header: {flexDirection: 'row', gap: space.md},
   cover: {width: 56, height: 56},
   headings: {flex: 1, justifyContent: 'center'},
-  close: {marginHorizontal: -space.sm},
+  title: {marginRight: TOUCH_TARGET - space.md, fontSize: 24},
+  close: {position: 'absolute', top: -space.xs, right: -space.md},
   stripes: {marginTop: space.md},
 });
 

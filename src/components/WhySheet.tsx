@@ -11,7 +11,7 @@ import Sheet from './Sheet';
 const ICONS: Record<Reason['kind'], IconName> = {
   followed: 'account-heart',
   connection: 'account-group',
-  related: 'vector-link',
+  related: 'link-variant',
   shelf: 'disc',
   genre: 'tag',
   newGenre: 'compass',

@@ -1,0 +1,44 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import WhySheet, {type WhySubject} from '../../components/WhySheet';
+import {useLatch} from '../../stores/hooks';
+import {space} from '../../theme';
+import CardStack from './CardStack';
+import DeckDisplay from './DeckDisplay';
+import TransportKeys from './TransportKeys';
+import {useCardStack} from './useCardStack';
+import {useCoversAhead} from './useCoversAhead';
+import {useSwipeAnnouncements} from './useSwipeAnnouncements';
+
+const DeckScreen = () => {
+  const insets = useSafeAreaInsets();
+  const {cards, top, swipe, undo} = useCardStack();
+  const [why, setWhy] = useState<WhySubject | null>(null);
+  useFocusEffect(useLatch(latch => latch.enterDeck));
+  useCoversAhead();
+  useSwipeAnnouncements();
+
+  return (
+    <View style={[styles.screen, {paddingTop: insets.top + space.sm}]}>
+      <DeckDisplay />
+      <CardStack cards={cards} onSwipe={swipe} onWhy={setWhy} />
+      <TransportKeys top={top} onSwipe={swipe} onUndo={undo} />
+      <WhySheet subject={why} onClose={() => setWhy(null)} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: {
+    flex: 1,
+    justifyContent: 'space-evenly',
+    gap: space.md,
+    overflow: 'hidden',
+    paddingHorizontal: space.lg,
+    paddingBottom: space.sm,
+  },
+});
+
+export default DeckScreen;

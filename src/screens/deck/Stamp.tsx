@@ -1,0 +1,65 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
+import Label from '../../components/Label';
+import type {SwipeAction} from '../../stores/swipeStore';
+import {colors, radius, space} from '../../theme';
+import {pullOf, SIDE} from './swipeRules';
+
+const APPEARS_AT_PULL = 0.25;
+
+interface StampProps {
+  action: SwipeAction;
+  offset: SharedValue<number>;
+  cardWidth: number;
+}
+
+/** Tells what letting go would do. It is solid once the card is past the threshold. */
+const Stamp = ({action, offset, cardWidth}: StampProps) => {
+  const {t} = useTranslation();
+  const fade = useAnimatedStyle(() => {
+    const pull = pullOf(offset.get(), cardWidth) * SIDE[action];
+    return {opacity: interpolate(pull, [APPEARS_AT_PULL, 1], [0, 1], 'clamp')};
+  });
+
+  return (
+    <Animated.View
+      aria-hidden
+      testID={`${action}-stamp`}
+      style={[styles.stamp, styles[action], fade]}>
+      <Label variant="headline" color="ink" allowFontScaling={false}>
+        {t(`deck.keys.${action}`)}
+      </Label>
+    </Animated.View>
+  );
+};
+
+const styles = StyleSheet.create({
+  stamp: {
+    position: 'absolute',
+    top: '16%',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderWidth: 3,
+    borderColor: colors.ink,
+    borderRadius: radius.md,
+    pointerEvents: 'none',
+  },
+  keep: {
+    left: 36,
+    backgroundColor: colors.yellow,
+    transform: [{rotate: '-12deg'}, {scale: 1.2}],
+  },
+  skip: {
+    right: 36,
+    backgroundColor: colors.pink,
+    transform: [{rotate: '12deg'}, {scale: 1.2}],
+  },
+});
+
+export default memo(Stamp);
