@@ -1,9 +1,10 @@
+import {execFile} from 'node:child_process';
+import {promisify} from 'node:util';
 import cors from 'cors';
 import express from 'express';
 import type {Logger} from 'pino';
 import type {ApiContext} from '../server/src/context';
 import {createApi} from '../server/src/createApi';
-import {migrate} from '../server/src/database/migrate';
 import {createPool} from '../server/src/database/pool';
 import {createLog} from '../server/src/log';
 import {readSettings} from '../server/src/settings';
@@ -56,6 +57,12 @@ export interface Stack {
   stop(): Promise<void>;
 }
 
+const migrate = (databaseUrl: string) =>
+  promisify(execFile)(process.execPath, ['--import', 'tsx', 'migrate.ts'], {
+    cwd: __dirname,
+    env: {...process.env, DATABASE_URL: databaseUrl},
+  });
+
 type Keep = <Part extends {stop(): unknown}>(part: Part) => Part;
 
 async function startParts(
@@ -63,9 +70,9 @@ async function startParts(
   keep: Keep,
 ): Promise<Omit<Stack, 'stop'>> {
   const {databaseUrl, catalogue, port = 0, log = createLog('silent')} = options;
+  await migrate(databaseUrl);
   const db = createPool(databaseUrl, log);
   keep({stop: () => db.end()});
-  await migrate(db, log);
   const clock = await openClock(db);
   const {now} = clock;
 

@@ -1,5 +1,8 @@
 import {diceOf} from '../../dice';
 
+// Looked up once: a global is slow to reach inside Jest.
+const {min, sin} = Math;
+
 const RATE = 16_000;
 const SECONDS = 30;
 const STEPS_PER_BAR = 8;
@@ -36,8 +39,8 @@ function composeLoop(seed: string): Float32Array {
     const length = steps * step;
     for (let i = 0; i < length; i++) {
       const fade = (1 - i / length) ** 2;
-      const tone = Math.sin(turn * i + brightness * fade * Math.sin(turn * i));
-      const attack = Math.min(1, i / 120);
+      const tone = sin(turn * i + brightness * fade * sin(turn * i));
+      const attack = min(1, i / 120);
       loop[(at * step + i) % loop.length]! += tone * fade * attack * volume;
     }
   }
@@ -79,7 +82,7 @@ export function renderClip(seed: string): Buffer {
   const loop = composeLoop(seed);
   const samples = new Int16Array(RATE * SECONDS);
   for (let i = 0; i < samples.length; i++) {
-    const fade = Math.min(1, i / 400, (samples.length - i) / RATE);
+    const fade = min(1, i / 400, (samples.length - i) / RATE);
     samples[i] = loop[i % loop.length]! * fade * 32_767;
   }
   return Buffer.concat([
