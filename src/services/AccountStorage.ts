@@ -12,9 +12,9 @@ export interface AccountStorage {
   /** Caches never reject: the server can always fill them again. */
   cache<T>(name: string): Slot<T>;
   listCache<T extends List>(name: string): Slot<T>;
-  /** Removes the caches, keeps unsent edits, and ignores later writes. */
+  /** Ignores later writes, such as a late reply's, and waits for earlier ones. */
   close(): Promise<void>;
-  /** Removes unsent edits too. */
+  eraseAllButUnsentEdits(): Promise<void>;
   erase(): Promise<void>;
 }
 
@@ -62,16 +62,15 @@ export function openAccountStorage(
     await removeUnder(unsent?.items.length ? cachePrefix : accountPrefix);
   }
 
-  function closeWith(cleanUp: () => Promise<void>) {
-    closed = true;
-    return inTurn(cleanUp);
-  }
-
   return {
     outbox: {load: outbox.load, save: value => write(() => saveOutbox(value))},
     cache: name => asCache(jsonSlot(storage, cachePrefix + name)),
     listCache: name => asCache(listSlot(storage, cachePrefix + name)),
-    close: () => closeWith(removeAllButUnsentEdits),
-    erase: () => closeWith(() => removeUnder(accountPrefix)),
+    close() {
+      closed = true;
+      return inTurn(async () => {});
+    },
+    eraseAllButUnsentEdits: () => inTurn(removeAllButUnsentEdits),
+    erase: () => inTurn(() => removeUnder(accountPrefix)),
   };
 }

@@ -26,7 +26,6 @@ export function createSessionStore(app: AppScope): StoreApi<SessionState> {
 
   return createStore<SessionState>((set, get) => {
     async function open(session: Session) {
-      get().listener?.stop();
       const listener: Listener = await openListener(app, session, () => {
         if (get().listener === listener) {
           app.say('unauthorized');
@@ -41,11 +40,14 @@ export function createSessionStore(app: AppScope): StoreApi<SessionState> {
       if (get().listener !== listener) {
         return;
       }
-      listener.stop();
+      void listener.stop();
       set({listener: null});
       backgroundTask.cancel().catch(() => {});
       await inTurn(() =>
-        Promise.all([keychain.clear(), listener.storage.close()]),
+        Promise.all([
+          keychain.clear(),
+          listener.storage.eraseAllButUnsentEdits(),
+        ]),
       ).catch(reportStorageFailure);
     }
 
