@@ -42,6 +42,8 @@ const Page = ({title, onBack, accessory, footer, children}: PageProps) => {
           <Label
             role="heading"
             variant="headline"
+            numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={1.2}
             style={styles.fill}>
             {title}
@@ -61,11 +63,11 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
+    gap: 6,
     marginVertical: space.sm,
     paddingHorizontal: space.lg,
   },
-  back: {marginLeft: -space.md},
+  back: {marginLeft: -space.md, marginRight: -space.xs},
   footer: {
     gap: space.sm,
     paddingHorizontal: space.lg,

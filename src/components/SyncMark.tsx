@@ -6,12 +6,18 @@ import {colors} from '../theme';
 import Icon from './Icon';
 import Label from './Label';
 
+interface SyncMarkProps {
+  source: Freshness;
+  /** Keeps the spinner turning between polls. */
+  building?: boolean;
+}
+
 /** Says, beside a page's title, that what is on show may not be the newest. */
-const SyncMark = ({source}: {source: Freshness}) => {
+const SyncMark = ({source, building}: SyncMarkProps) => {
   const {t} = useTranslation();
   const online = useConditions(conditions => conditions.online);
 
-  if (online && source.refreshing) {
+  if (online && (source.refreshing || (building && !source.failure))) {
     return (
       <ActivityIndicator
         aria-label={t('common.updating')}
@@ -25,7 +31,7 @@ const SyncMark = ({source}: {source: Freshness}) => {
   return (
     <>
       <Icon name="cloud-off-outline" size={18} color="muted" />
-      <Label variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
+      <Label variant="caption" color="muted" maxFontSizeMultiplier={1}>
         {t(online ? 'common.outOfDate' : 'common.offline')}
       </Label>
     </>

@@ -25,8 +25,8 @@ import EmailScreen from '../screens/welcome/EmailScreen';
 import TypedEmail from '../screens/welcome/TypedEmail';
 import WelcomeScreen from '../screens/welcome/WelcomeScreen';
 import {useKnownProfile, useProfile, useSession} from '../stores/hooks';
+import {useFridayBadge, useOpenFridayOnTap} from './fridayHooks';
 import {badgeLook, navigationTheme, stackLook, tabLook} from './look';
-import {useFridayNews} from './useFridayNews';
 
 type TabRoutes = {
   Friday: undefined;
@@ -81,7 +81,7 @@ const OnboardingRoutes = () => (
 const HomeTabs = () => {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  const newAlbums = useFridayNews();
+  const newAlbums = useFridayBadge();
   return (
     <Tab.Navigator
       initialRouteName="Deck"
@@ -99,15 +99,18 @@ const HomeTabs = () => {
   );
 };
 
-const HomeRoutes = () => (
-  <Stack.Navigator screenOptions={stackLook}>
-    <Stack.Screen name="Home" component={HomeTabs} />
-    <Stack.Screen name="Album" component={AlbumScreen} />
-    <Stack.Screen name="Service" component={ServiceScreen} />
-    <Stack.Screen name="Genres" component={GenresScreen} />
-    <Stack.Screen name="Artists" component={ArtistsScreen} />
-  </Stack.Navigator>
-);
+const HomeRoutes = () => {
+  useOpenFridayOnTap();
+  return (
+    <Stack.Navigator screenOptions={stackLook}>
+      <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen name="Album" component={AlbumScreen} />
+      <Stack.Screen name="Service" component={ServiceScreen} />
+      <Stack.Screen name="Genres" component={GenresScreen} />
+      <Stack.Screen name="Artists" component={ArtistsScreen} />
+    </Stack.Navigator>
+  );
+};
 
 const ProfilePending = () => <PendingPanel source={useProfile(all => all)} />;
 

@@ -4,7 +4,7 @@ import type {NativeStackNavigationOptions} from '@react-navigation/native-stack'
 import type {TFunction} from 'i18next';
 import Icon from '../components/Icon';
 import Label from '../components/Label';
-import {colors, space} from '../theme';
+import {colors, fonts, space} from '../theme';
 
 const TAB_BAR_HEIGHT = 58;
 
@@ -41,7 +41,7 @@ export const tabLook = (
 ): BottomTabNavigationOptions => ({
   headerShown: false,
   tabBarLabelPosition: 'below-icon',
-  tabBarStyle: {height: TAB_BAR_HEIGHT + bottomInset},
+  tabBarStyle: {height: TAB_BAR_HEIGHT + bottomInset, paddingTop: 2},
   tabBarAccessibilityLabel: t(`common.tabs.${tab}`),
   tabBarIcon: ({focused}) => (
     <Icon name={TAB_ICONS[tab]} color={tint(focused)} />
@@ -60,7 +60,11 @@ export const badgeLook = (
   count > 0
     ? {
         tabBarBadge: count,
-        tabBarBadgeStyle: {color: colors.ink, end: -space.sm},
+        tabBarBadgeStyle: {
+          color: colors.ink,
+          fontFamily: fonts.strong,
+          end: -space.sm,
+        },
         tabBarAccessibilityLabel: t('friday.badgedTab', {
           albums: t('friday.albums', {count}),
         }),

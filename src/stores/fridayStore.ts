@@ -12,6 +12,8 @@ export interface FridayState {
   /** Newest first. What was seen on this phone counts as seen, online or off. */
   history: DropWeek[];
   showWeek(week: Week): void;
+  /** Also asks whether there is a newer one. */
+  showLatest(): void;
   /** Builds the week on show again. Never rejects. */
   rebuild(): Promise<void>;
   markSeen(drop: Drop): void;
@@ -51,6 +53,11 @@ export async function openFridayStore(
 
     showWeek: week =>
       set({week: week === get().history[0]?.weekOf ? null : week}),
+
+    showLatest() {
+      set({week: null});
+      void latest.getState().refresh();
+    },
 
     async rebuild() {
       const {week} = get();

@@ -8,6 +8,7 @@ import type {ProfileState} from './profileStore';
 interface Picks {
   /** Null until the listener touches a genre. */
   genres: string[] | null;
+  /** Newest first. */
   artists: Artist[];
 }
 
@@ -41,7 +42,7 @@ export async function openOnboardingStore(
         say('too_many_artists');
         return false;
       }
-      set({artists: [...others, {id, name}]});
+      set({artists: [{id, name}, ...others]});
       return true;
     },
 

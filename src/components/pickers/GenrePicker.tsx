@@ -3,10 +3,10 @@ import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {useGenres} from '../../stores/hooks';
 import Chip from '../Chip';
+import Note from '../Note';
 import PageScroll from '../PageScroll';
 import PendingPanel from '../PendingPanel';
 import Wrap from '../Wrap';
-import Question from './Question';
 
 /** Whether the picks can be saved, and the line that says so. */
 export function tallyGenres(t: TFunction, {length: count}: string[]) {
@@ -33,10 +33,7 @@ const GenrePicker = ({picked, onChange}: GenrePickerProps) => {
   const genres = [...new Set([...offered.value.genres, ...picked])];
   return (
     <PageScroll>
-      <Question
-        text={t('taste.genres.question')}
-        intro={t('taste.genres.intro')}
-      />
+      <Note title={t('taste.genres.question')} text={t('taste.genres.intro')} />
       <Wrap>
         {genres.map(genre => {
           const others = picked.filter(other => other !== genre);

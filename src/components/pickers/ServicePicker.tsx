@@ -7,9 +7,9 @@ import {StyleSheet, View} from 'react-native';
 import {colors, radius, space} from '../../theme';
 import Icon from '../Icon';
 import Label from '../Label';
+import Note from '../Note';
 import PageScroll from '../PageScroll';
 import Tappable from '../Tappable';
-import Question from './Question';
 
 interface ServicePickerProps {
   picked: ListeningService | null;
@@ -20,9 +20,9 @@ const ServicePicker = ({picked, onPick}: ServicePickerProps) => {
   const {t} = useTranslation();
   return (
     <PageScroll>
-      <Question
-        text={t('taste.service.question')}
-        intro={t('taste.service.intro')}
+      <Note
+        title={t('taste.service.question')}
+        text={t('taste.service.intro')}
       />
       <View role="radiogroup" style={styles.choices}>
         {listeningServiceSchema.options.map(service => {

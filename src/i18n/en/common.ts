@@ -7,7 +7,7 @@ export default {
   loadFailed: "That didn't load",
   updating: 'Updating',
   offline: 'Offline',
-  outOfDate: 'Not updated',
+  outOfDate: 'No reply',
   openDeck: 'Go to the Deck',
   openIn: 'Open in {{service}}',
   preRelease: 'Pre-release',
@@ -17,7 +17,7 @@ export default {
     apple: 'Apple Music',
     youtube: 'YouTube Music',
   },
-  shortDate: '{{day}} {{month}}',
-  fullDate: '{{day}} {{month}} {{year}}',
+  shortDate: '{{day}}\u00A0{{month}}',
+  fullDate: '{{day}}\u00A0{{month}}\u00A0{{year}}',
   months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
 };

@@ -7,6 +7,7 @@ export default {
   albums_one: '{{count}} new album',
   albums_other: '{{count}} new albums',
   week: '{{date}} · {{albums}}',
+  weekBuilding: '{{date}} · Checking',
   earlier: 'Earlier drop',
   later: 'Later drop',
   history: 'Your Fridays',

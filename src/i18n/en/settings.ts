@@ -7,7 +7,7 @@ export default {
   notifyDetail: 'When your artists have new albums',
   notificationsOff: 'Notifications are off in system settings',
   analytics: 'Share usage analytics',
-  analyticsDetail: 'Counts your keeps and skips, nothing else',
+  analyticsDetail: 'Counts keeps and skips only',
   account: 'Account',
   signOut: 'Sign out',
   signOutQuestion: 'Sign out?',

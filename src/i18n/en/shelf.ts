@@ -14,6 +14,7 @@ export default {
   showAll: 'Show all',
   album: '{{title}} by {{artistName}}',
   menu: 'Options for {{title}}',
+  menuTitle: 'On your shelf',
   markListened: 'Mark as listened',
   markUnheard: 'Mark as not yet listened',
   remove: 'Remove from shelf',

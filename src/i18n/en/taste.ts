@@ -4,16 +4,16 @@ import {MAX_GENRES, MIN_GENRES} from '@tapedrop/contract';
 export default {
   service: {
     title: 'Service',
-    question: 'Where do you listen?',
+    question: 'Pick your player',
     intro:
       'Tapedrop plays previews and opens whole albums there. Your taste and shelf stay if you switch.',
   },
   genres: {
     title: 'Genres',
     question: "What's your sound?",
-    intro: 'Your Deck starts from these.',
+    intro: 'Your Deck starts from these genres.',
     tooFew: `Pick at least ${MIN_GENRES}`,
-    picked: `{{count}} of ${MAX_GENRES} picked`,
+    picked: `{{count}} picked, up to ${MAX_GENRES}`,
     full: `That's all ${MAX_GENRES}. Drop one to pick another.`,
   },
   artists: {

@@ -4,12 +4,13 @@ export default {
   name: 'Tapedrop',
   tapeLabel: 'new albums, side A',
   pitch:
-    'Whole albums, picked by your taste. New ones every Friday. No ads, no singles.',
+    'Whole albums, picked by your taste. New ones every Friday.\nNo ads, no singles.',
   signIn: 'Sign in with e-mail',
   email: {
     title: 'Sign in',
+    note: 'No password',
     intro:
-      "No password: we'll e-mail you a code. If you're new, this makes your account.",
+      "We'll e-mail you a code. If you're new, this also makes your account.",
     label: 'E-mail address',
     placeholder: 'you@example.com',
     invalid: 'Enter an address like you@example.com.',
@@ -17,9 +18,9 @@ export default {
   },
   code: {
     title: 'Your code',
-    intro: `We sent it to {{email}}. It works for ${CODE_LIFETIME_MINUTES} minutes.`,
-    introAgain:
-      'We sent a new code to {{email}}. Look in your spam folder too.',
+    sent: 'Check your mail',
+    sentAgain: 'New code sent',
+    intro: `{{email}}\nThe code works for ${CODE_LIFETIME_MINUTES} minutes. If it hasn't come, look in your spam folder.`,
     label: `${CODE_LENGTH}-digit code`,
     invalid: `Enter the ${CODE_LENGTH} digits from the e-mail.`,
     submit: 'Sign in',

@@ -45,7 +45,7 @@ const AlbumScreen = ({route: {params}}: AlbumScreenProps) => {
       onBack={navigation.goBack}
       accessory={
         <>
-          {detail.value && <SyncMark source={detail} />}
+          <SyncMark source={detail} />
           {reasons.length > 0 && (
             <WhyButton
               albumTitle={album.title}

@@ -19,6 +19,7 @@ const FridayScreen = () => {
   const source = useDrop(week);
   const drop = source.value;
   const weekOf = week ?? drop?.weekOf;
+  const building = drop?.building ?? false;
   const inForeground = useConditions(conditions => conditions.inForeground);
   const inView = useIsFocused() && inForeground;
   const [why, setWhy] = useState<WhySubject | null>(null);
@@ -36,7 +37,7 @@ const FridayScreen = () => {
       accessory={
         drop && (
           <>
-            <SyncMark source={source} />
+            <SyncMark source={source} building={building} />
             <IconButton
               icon="refresh"
               color="muted"
@@ -48,7 +49,7 @@ const FridayScreen = () => {
       }>
       {weekOf && (
         <View style={styles.weeks}>
-          <WeekSelector weekOf={weekOf} />
+          <WeekSelector weekOf={weekOf} building={building} />
           {inView && <LateLine key={weekOf} weekOf={weekOf} />}
         </View>
       )}

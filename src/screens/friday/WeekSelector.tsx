@@ -10,7 +10,12 @@ import {wordDate} from '../../i18n/wordDate';
 import {useFriday} from '../../stores/hooks';
 import HistorySheet from './HistorySheet';
 
-const WeekSelector = ({weekOf}: {weekOf: CalendarDate}) => {
+interface WeekSelectorProps {
+  weekOf: CalendarDate;
+  building: boolean;
+}
+
+const WeekSelector = ({weekOf, building}: WeekSelectorProps) => {
   const {t} = useTranslation();
   const {history, showWeek} = useFriday(friday => friday);
   const [listing, setListing] = useState(false);
@@ -36,7 +41,7 @@ const WeekSelector = ({weekOf}: {weekOf: CalendarDate}) => {
           color="displayLight"
           maxFontSizeMultiplier={1.4}
           style={styles.text}>
-          {t('friday.week', {
+          {t(building && count === 0 ? 'friday.weekBuilding' : 'friday.week', {
             date: wordDate(t, weekOf),
             albums: t('friday.albums', {count}),
           })}

@@ -1,10 +1,10 @@
 import {MIN_FOLLOWS} from '@tapedrop/contract';
 import {useTranslation} from 'react-i18next';
 import Chip from '../../components/Chip';
+import Note from '../../components/Note';
 import PageScroll from '../../components/PageScroll';
 import ArtistPicker from '../../components/pickers/ArtistPicker';
 import PickerFooter from '../../components/pickers/PickerFooter';
-import Question from '../../components/pickers/Question';
 import Wrap from '../../components/Wrap';
 import {useOnboarding, useSearch} from '../../stores/hooks';
 import {isSearching} from '../../stores/searchStore';
@@ -39,22 +39,24 @@ const ArtistsStepScreen = () => {
       }>
       <ArtistPicker picked={artists} onPick={pickArtist}>
         <PageScroll>
-          <Wrap>
-            {artists.map(artist => (
-              <Chip
-                key={artist.id}
-                lit
-                role="button"
-                aria-label={t('taste.artists.remove', {name: artist.name})}
-                text={artist.name}
-                icon="close"
-                onPress={() => dropArtist(artist)}
-              />
-            ))}
-          </Wrap>
-          <Question
-            text={t('onboarding.artistsQuestion')}
-            intro={t('onboarding.artistsIntro')}
+          {count > 0 && (
+            <Wrap>
+              {artists.map(artist => (
+                <Chip
+                  key={artist.id}
+                  lit
+                  role="button"
+                  aria-label={t('taste.artists.remove', {name: artist.name})}
+                  text={artist.name}
+                  icon="close"
+                  onPress={() => dropArtist(artist)}
+                />
+              ))}
+            </Wrap>
+          )}
+          <Note
+            title={t('onboarding.artistsQuestion')}
+            text={t('onboarding.artistsIntro')}
           />
         </PageScroll>
       </ArtistPicker>

@@ -20,7 +20,9 @@ const ArtistsScreen = () => {
     <Page
       title={t('taste.artists.title')}
       onBack={navigation.goBack}
-      accessory={<SyncMark source={connections} />}>
+      accessory={
+        <SyncMark source={connections} building={connections.value?.building} />
+      }>
       <ArtistPicker picked={artists} onPick={follow}>
         <FlatList
           data={artists}

@@ -33,8 +33,8 @@ const ShelfMenu = ({subject, onClose}: ShelfMenuProps) => {
     <Sheet
       visible={subject !== null}
       onClose={onClose}
-      title={album.title}
-      subtitle={album.artistName}
+      title={t('shelf.menuTitle')}
+      subtitle={t('shelf.album', {replace: album})}
       coverUrl={album.coverUrl}>
       <View style={styles.keys}>
         <OpenKey album={album} />

@@ -65,7 +65,7 @@ const ShelfSlot = ({item, onMenu}: ShelfSlotProps) => {
 };
 
 const styles = StyleSheet.create({
-  slot: {width: '50%', paddingHorizontal: space.sm, marginBottom: space.sm},
+  slot: {width: '50%', paddingHorizontal: space.sm, marginBottom: space.xs},
   caption: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',

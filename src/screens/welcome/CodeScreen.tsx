@@ -3,7 +3,7 @@ import {signInCodeSchema} from '@tapedrop/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Key from '../../components/Key';
-import Label from '../../components/Label';
+import Note from '../../components/Note';
 import Page from '../../components/Page';
 import PageScroll from '../../components/PageScroll';
 import TextField from '../../components/TextField';
@@ -83,9 +83,10 @@ const CodeScreen = ({route}: CodeScreenProps) => {
           onChangeText={type}
           onSubmitEditing={() => submit(codeIn(typed))}
         />
-        <Label aria-live="polite" color={sentAgain ? 'displayLight' : 'muted'}>
-          {t(`welcome.code.${sentAgain ? 'introAgain' : 'intro'}`, {email})}
-        </Label>
+        <Note
+          title={t(sentAgain ? 'welcome.code.sentAgain' : 'welcome.code.sent')}
+          text={t('welcome.code.intro', {email})}
+        />
         <Key
           tone="plain"
           label={t('welcome.code.resend')}

@@ -3,7 +3,7 @@ import {emailSchema} from '@tapedrop/contract';
 import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import Key from '../../components/Key';
-import Label from '../../components/Label';
+import Note from '../../components/Note';
 import Page from '../../components/Page';
 import PageScroll from '../../components/PageScroll';
 import TextField from '../../components/TextField';
@@ -55,7 +55,7 @@ const EmailScreen = () => {
           onChangeText={type}
           onSubmitEditing={submit}
         />
-        <Label color="muted">{t('welcome.email.intro')}</Label>
+        <Note title={t('welcome.email.note')} text={t('welcome.email.intro')} />
       </PageScroll>
     </Page>
   );
