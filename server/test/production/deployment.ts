@@ -7,7 +7,7 @@ import {startInbox} from '../../../dev/outside/inbox';
 import {createPool, inTransaction} from '../../src/database/pool';
 import {createLog} from '../../src/log';
 import {phoneOf} from '../support/edits';
-import {eventually} from '../support/eventually';
+import {waitUntil} from '../support/waitUntil';
 
 /** Real API and worker processes on one database, with an SMTP inbox. */
 export async function openDeployment(DATABASE_URL) {
@@ -59,9 +59,9 @@ export async function openDeployment(DATABASE_URL) {
         'select graphile_worker.add_job($1) from generate_series(1, $2)',
         [task, count],
       );
-      await eventually(async () => expect(await left()).toBeLessThan(count));
+      await waitUntil(async () => expect(await left()).toBeLessThan(count));
       await strike();
-      await eventually(async () => expect(await left()).toBe(0));
+      await waitUntil(async () => expect(await left()).toBe(0));
     },
 
     /** Holds `send`'s transaction at its write, strikes, and gives the outcome of the request. */
@@ -69,7 +69,7 @@ export async function openDeployment(DATABASE_URL) {
       const {outcome} = await inTransaction(db, async tx => {
         await tx.query('lock table shelf_items in share mode');
         const pending = send().catch(error => error);
-        await eventually(async () => {
+        await waitUntil(async () => {
           const waiting = await tx.query(
             `select from pg_locks where not granted and relation = 'shelf_items'::regclass
                and database = (select oid from pg_database where datname = current_database())`,

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {keep} from '../support/edits';
-import {eventually} from '../support/eventually';
+import {waitUntil} from '../support/waitUntil';
 import {addScene} from '../support/scene';
 import {signInByMail} from '../support/signIn';
 import {createTestDatabase} from '../support/testServer';
@@ -33,7 +33,7 @@ const phone = () => api.phoneWith(session);
 const send = (...swipes) => phone().http.post('/deck/swipes').send({swipes});
 
 async function expectShelved(swipes) {
-  const shelf = await eventually(() => phone().shelf());
+  const shelf = await waitUntil(() => phone().shelf());
   expect(shelf.items.map(item => item.id).sort()).toEqual(
     swipes.map(swipe => swipe.id).sort(),
   );
@@ -84,7 +84,7 @@ test('a write whose connection is cut gets a 503, and the same process takes its
 
   expect(outcome).toMatchObject({status: 503, body: {error: 'unavailable'}});
   await expectShelved([]);
-  await eventually(() => send(swipe).expect(200));
+  await waitUntil(() => send(swipe).expect(200));
   await expectShelved([swipe]);
 });
 
@@ -93,7 +93,7 @@ test('connections cut again and again lose and double nothing', async () => {
   const statuses = new Set();
   for (const swipe of swipes) {
     await Promise.all([
-      eventually(async () => {
+      waitUntil(async () => {
         const {status} = await send(swipe);
         statuses.add(status);
         expect(status).toBe(200);

@@ -1,6 +1,6 @@
 import {createDatabase, databaseUrlOf} from '../../../dev/databases';
 import {keep} from '../support/edits';
-import {eventually} from '../support/eventually';
+import {waitUntil} from '../support/waitUntil';
 import {addScene} from '../support/scene';
 import {mailedCode, signInByMail} from '../support/signIn';
 import {openDeployment} from './deployment';
@@ -49,7 +49,7 @@ test('two API processes share codes, sessions, decks and edits', async () => {
     })
     .expect(200);
 
-  await eventually(async () => {
+  await waitUntil(async () => {
     const decks = await onBoth(phone => phone.http.get('/deck'));
     expect(decks[0].body.cards).toHaveLength(30);
     expect(decks[1].body.cards).toEqual(decks[0].body.cards);
@@ -119,7 +119,7 @@ test('logs are JSON lines with no address, code, token or search in them', async
   // PostgreSQL's error for a broken constraint quotes the user's whole row.
   await deployment.db.query('alter table users add check (distance <> 13)');
   await http.put('/me').send({distance: 13}).expect(500);
-  await eventually(() => expect(one.output.join()).toContain('"status":500'));
+  await waitUntil(() => expect(one.output.join()).toContain('"status":500'));
 
   const lines = [one, two, ...workers].flatMap(({output}) => output);
   const entries = lines.map(line => ({...JSON.parse(line), time: 0}));
@@ -144,7 +144,7 @@ test('SIGTERM lets a request in flight finish, then every process exits cleanly'
     () => phone.swipe(keep(albums[0])),
     async () => {
       exitCodes = Promise.all([one, two, ...workers].map(each => each.stop()));
-      await eventually(() => expect(one.output.join()).toContain('stopping'));
+      await waitUntil(() => expect(one.output.join()).toContain('stopping'));
     },
   );
 

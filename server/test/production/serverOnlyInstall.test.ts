@@ -5,7 +5,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {promisify} from 'node:util';
 import {localSettings} from '../../../dev/localSettings';
-import {eventually} from '../support/eventually';
+import {waitUntil} from '../support/waitUntil';
 import {createTestDatabase} from '../support/testServer';
 
 const DEPLOYED = [
@@ -74,7 +74,7 @@ test.each([
     let output = '';
     npm.stdout.on('data', text => (output += text));
     npm.stderr.on('data', text => (output += text));
-    await eventually(() => expect(output).toContain(`"msg":"${ready}"`));
+    await waitUntil(() => expect(output).toContain(`"msg":"${ready}"`));
 
     npm.kill('SIGTERM');
     expect(await once(npm, 'close')).toEqual([0, null]);
