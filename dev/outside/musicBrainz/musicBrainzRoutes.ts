@@ -1,5 +1,6 @@
 import {Router, type RequestHandler} from 'express';
 import {z} from 'zod';
+import {ONBOARDING_GENRES} from '../../../server/src/catalogue/genres';
 import {diceOf} from '../../dice';
 import type {Traffic} from '../traffic';
 import type {World} from '../world';
@@ -130,10 +131,12 @@ export function musicBrainzRoutes(world: World, traffic: Traffic): Router {
     }
   };
 
-  function genreNames() {
+  /** Never empty: MusicBrainz also lists the genres that no record uses. */
+  function listGenreNames() {
     const {acts, releases} = world.library;
-    const tagged = [...acts.values(), ...releases.values()];
-    return [...new Set(tagged.flatMap(each => each.genres))].sort();
+    const records = [...acts.values(), ...releases.values()];
+    const usedGenres = records.flatMap(record => record.genres);
+    return [...new Set([...ONBOARDING_GENRES, ...usedGenres])].sort();
   }
 
   return Router()
@@ -143,7 +146,7 @@ export function musicBrainzRoutes(world: World, traffic: Traffic): Router {
     .get('/release-group', answer(searchReleaseGroups))
     .get('/release-group', answer(browseReleaseGroups))
     .get('/genre/all', (_request, response) => {
-      response.type('text').send(genreNames().join('\n'));
+      response.type('text').send(listGenreNames().join('\n'));
     })
     .get('/url', answer(lookUpUrls))
     .use((_request, response) => refuse(response, 404, 'Not Found'))
