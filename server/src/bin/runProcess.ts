@@ -1,3 +1,4 @@
+import {setTimeout} from 'node:timers';
 import type {Pool} from 'pg';
 import type {Logger} from 'pino';
 import type {Context} from '../context';
@@ -6,8 +7,8 @@ import {createPool} from '../database/pool';
 import {createLog} from '../log';
 import type {DatabaseSettings} from '../settings';
 
-/** Under the 30 s that most supervisors allow before they kill. */
-const STOP_DEADLINE_MS = 25_000;
+/** Under the 30 s that most supervisors allow before SIGKILL. */
+const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 /** When either host vanishes without a word, the other gives up its connection and locks. */
 const SILENCE_LIMIT_MS = 60_000;
@@ -47,13 +48,13 @@ export async function runProcess<S extends DatabaseSettings>(
   }
 }
 
-/** Resolves at SIGTERM or SIGINT, and from then on bounds how long stopping may take. */
-export const untilStopped = (): Promise<void> =>
+/** Resolves at SIGTERM or SIGINT. A process still running SHUTDOWN_TIMEOUT_MS later exits with code 1. */
+export const waitForStopSignal = (): Promise<void> =>
   new Promise(resolve => {
-    // Not `once`: npm passes on a Ctrl-C that the terminal has already delivered.
+    // Not `once`: npm forwards a SIGINT that the terminal has already delivered.
     for (const signal of ['SIGTERM', 'SIGINT']) {
       process.on(signal, () => {
-        setTimeout(() => process.exit(1), STOP_DEADLINE_MS).unref();
+        setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
         resolve();
       });
     }

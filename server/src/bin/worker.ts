@@ -1,12 +1,12 @@
 import {readWorkerSettings} from '../settings';
 import {startWorker} from '../startWorker';
-import {runProcess, untilStopped} from './runProcess';
+import {runProcess, waitForStopSignal} from './runProcess';
 
 void runProcess(readWorkerSettings, async context => {
-  const stopped = untilStopped();
+  const stopSignal = waitForStopSignal();
   const worker = await startWorker(context);
   context.log.info('working');
-  await stopped;
+  await stopSignal;
   context.log.info('stopping');
   await worker.stop();
 });
