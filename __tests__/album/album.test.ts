@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {trackOf} from '../../dev/memory/fixtures';
-import {happen, openTab, startOnTab, tap} from '../support/gestures';
+import {triggerEvent, openTab, startOnTab, tap} from '../support/gestures';
 import {dropOf, dropped, shelved} from '../support/records';
 import {restartApp} from '../support/renderApp';
 
@@ -14,7 +14,7 @@ test('the album shows at once, and its tracks when they arrive', async () => {
   expect(screen.getByText('8 Jan 2027 · 5 tracks')).toBeOnTheScreen();
   expect(screen.queryByText('Track 1')).toBeNull();
 
-  await happen(answer);
+  await triggerEvent(answer);
   expect(screen.getByLabelText('Play preview of Track 1')).toHaveTextContent(
     /3:21/,
   );
@@ -58,7 +58,7 @@ test('a track with no preview says so, and cannot be played', async () => {
 test('offline, an album opened before has its tracks, and another gets them on reconnect', async () => {
   const world = await openFriday();
   await tap('Album 41');
-  await happen(world.goOffline);
+  await triggerEvent(world.goOffline);
   await restartApp(world);
   await openTab('Friday');
   await tap('Album 41');
@@ -71,7 +71,7 @@ test('offline, an album opened before has its tracks, and another gets them on r
   await tap('Why Album 42?');
   expect(screen.getByText('By Glass Harbour')).toBeOnTheScreen();
   await tap('Close');
-  await happen(world.goOnline);
+  await triggerEvent(world.goOnline);
   expect(screen.getByText('Track 5')).toBeOnTheScreen();
 });
 

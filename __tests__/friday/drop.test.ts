@@ -3,7 +3,7 @@ import {RefreshControl} from 'react-native';
 import {ARTISTS} from '../../dev/memory/fixtures';
 import {showDueFridayNotice} from '../../src/services/fridayNotice';
 import {
-  happen,
+  triggerEvent,
   leaveAndReturn,
   openTab,
   startOnTab,
@@ -112,7 +112,7 @@ test('albums appear by themselves while imports run, and the asking then stops',
 
 test('the cached drop shows offline, and with a spinner while the server is slow', async () => {
   const world = await openFriday(dropOf([dropped(41)]));
-  await happen(world.goOffline);
+  await triggerEvent(world.goOffline);
   await restartApp(world);
   await openTab('Friday');
   expect(card('Album 41')).toBeOnTheScreen();
@@ -120,11 +120,11 @@ test('the cached drop shows offline, and with a spinner while the server is slow
 
   world.server.data.drops = [dropOf([dropped(42)])];
   const answer = world.server.hold('getDrop');
-  await happen(world.goOnline);
+  await triggerEvent(world.goOnline);
   expect(card('Album 41')).toBeOnTheScreen();
   expect(screen.getByLabelText('Updating')).toBeOnTheScreen();
 
-  await happen(answer);
+  await triggerEvent(answer);
   expect(card('Album 42')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Updating')).toBeNull();
 });

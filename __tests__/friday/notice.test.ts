@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {createLocalPush} from '../../dev/app/localPush';
 import {showDueFridayNotice} from '../../src/services/fridayNotice';
 import {
-  happen,
+  triggerEvent,
   leaveAndReturn,
   openTab,
   startOnTab,
@@ -75,7 +75,7 @@ describe('a tap', () => {
       dropOf([dropped(44)], {weekOf: '2027-01-15'}),
       ...drops,
     ];
-    await happen(phone.tapNotification);
+    await triggerEvent(phone.tapNotification);
 
     expect(screen.getByText('15 Jan · 1 new album')).toBeOnTheScreen();
   });
@@ -96,7 +96,7 @@ describe('a tap', () => {
 
     for (const tab of ['Shelf', 'Deck']) {
       await openTab(tab);
-      await happen(vendor.tapNotification);
+      await triggerEvent(vendor.tapNotification);
       expect(screen.getByText('Album 41')).toBeOnTheScreen();
     }
   });
@@ -113,13 +113,13 @@ describe('with permission denied', () => {
 
   test('the tab has a badge until the drop is seen, offline too', async () => {
     expect(badge()).toBeOnTheScreen();
-    await happen(world.goOffline);
+    await triggerEvent(world.goOffline);
     await openTab('Friday');
     expect(badge()).toBeNull();
 
     await restartApp(world);
     expect(badge()).toBeNull();
-    await happen(world.goOnline);
+    await triggerEvent(world.goOnline);
     expect(badge()).toBeNull();
     expect((await world.server.calls.getDrop()).weeks[0].unseenCount).toBe(0);
   });

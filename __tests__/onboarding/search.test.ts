@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {ARTISTS} from '../../dev/memory/fixtures';
 import {NEW_PROFILE} from '../../dev/memory/memoryData';
-import {fill, happen, tap} from '../support/gestures';
+import {fill, triggerEvent, tap} from '../support/gestures';
 import {renderApp} from '../support/renderApp';
 import {createWorld} from '../support/world';
 
@@ -30,7 +30,7 @@ test('a late reply to an earlier search is ignored', async () => {
     .mockReturnValueOnce(new Promise(resolve => (answer = resolve)));
   await search('glass');
   await search('velvet');
-  await happen(() => answer({artists: [ARTISTS[0]]}));
+  await triggerEvent(() => answer({artists: [ARTISTS[0]]}));
 
   expect(screen.getByText('Velvet Static')).toBeOnTheScreen();
   expect(screen.queryByText('Glass Harbour')).toBeNull();

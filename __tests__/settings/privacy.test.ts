@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {showDueFridayNotice} from '../../src/services/fridayNotice';
-import {happen, openTab, startOnTab, tap} from '../support/gestures';
+import {triggerEvent, openTab, startOnTab, tap} from '../support/gestures';
 import {pass} from '../support/renderApp';
 
 const welcome = () => screen.queryByText('Sign in with e-mail');
@@ -25,10 +25,10 @@ test('five swipes give five events with consent, and none once it is turned off'
   expect(server.analyticsEvents).toHaveLength(5);
 
   // Withdrawing consent does not wait for the server.
-  await happen(world.goOffline);
+  await triggerEvent(world.goOffline);
   await tap('Share usage analytics', 'switch');
   await swipe(5);
-  await happen(world.goOnline);
+  await triggerEvent(world.goOnline);
   expect(server.edits).toHaveLength(10);
   expect(server.analyticsEvents).toHaveLength(5);
 });
@@ -44,7 +44,7 @@ test('signing out returns to Welcome and ends the session', async () => {
 
 test('signing out with unsent edits asks first', async () => {
   const world = await startOnTab('Settings');
-  await happen(world.goOffline);
+  await triggerEvent(world.goOffline);
   await swipe(2);
   await tap('Sign out');
   expect(screen.getByText(/^2 changes haven't reached/)).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {FlatList} from 'react-native';
-import {happen, openTab, startOnTab, tap} from '../support/gestures';
+import {triggerEvent, openTab, startOnTab, tap} from '../support/gestures';
 import {shelved} from '../support/records';
 import {pass, restartApp} from '../support/renderApp';
 
@@ -41,7 +41,7 @@ test('the filters follow what is marked as listened', async () => {
 
 test('edits made offline show at once, outlast a restart and sync later', async () => {
   const world = await openShelf();
-  await happen(world.goOffline);
+  await triggerEvent(world.goOffline);
   await choose('Album 41', 'Remove from shelf');
   await choose('Album 43', 'Mark as listened');
   await restartApp(world);
@@ -51,7 +51,7 @@ test('edits made offline show at once, outlast a restart and sync later', async 
     screen.getByLabelText('Album 43 by Artist 43, Listened'),
   ).toBeOnTheScreen();
 
-  await happen(world.goOnline);
+  await triggerEvent(world.goOnline);
   expect(world.server.data.shelf.map(item => item.listened)).toEqual([
     false,
     true,

@@ -19,15 +19,17 @@ export async function openTab(name) {
   await pass();
 }
 
-/** Lets something happen outside the app, such as a lost connection or a late reply. */
-export async function happen(event) {
-  act(() => void event());
+/** Calls `emitEvent` (a disconnect, a delayed response) inside `act`, then flushes pending updates. */
+export async function triggerEvent(emitEvent) {
+  act(() => {
+    emitEvent();
+  });
   await pass();
 }
 
 export async function leaveAndReturn({setInForeground}) {
-  await happen(() => setInForeground(false));
-  await happen(() => setInForeground(true));
+  await triggerEvent(() => setInForeground(false));
+  await triggerEvent(() => setInForeground(true));
 }
 
 /** Starts the app on a server that holds `data`, and opens that tab. */

@@ -15,26 +15,30 @@ export interface NoticeState {
 const wantsNotices = ({profile}: ProfileState) =>
   profile && profile.onboarded && profile.notifyFriday;
 
+/** For native calls that run again at the next launch, so a rejection needs no handling. */
+function ignoreRejection(promise: Promise<unknown>) {
+  promise.catch(() => {});
+}
+
 export function createNoticeStore(
   {ports, conditions, onClose}: ListenerScope,
   profile: StoreApi<ProfileState>,
 ): StoreApi<NoticeState> {
   const {backgroundTask, notifications, push} = ports;
-  // A phone that refuses one of these is asked again at the next start.
-  const attempt = (work: Promise<unknown>) => void work.catch(() => {});
 
   const store = createStore<NoticeState>(set => ({
     permission: 'undecided',
     tapped: false,
     clearTap: () => set({tapped: false}),
-    openSystemSettings: () => attempt(notifications.openSystemSettings()),
+    openSystemSettings: () =>
+      ignoreRejection(notifications.openSystemSettings()),
   }));
 
   async function checkPermission() {
     store.setState({permission: await notifications.getPermission()});
   }
 
-  async function askPermission() {
+  async function requestPermission() {
     if ((await notifications.getPermission()) === 'undecided') {
       store.setState({permission: await notifications.requestPermission()});
     }
@@ -49,34 +53,34 @@ export function createNoticeStore(
     }
   }
 
-  // Comes true at the end of onboarding, with the toggle, and on signing in to a new phone.
-  function follow(wanted: boolean | null) {
-    if (wanted) {
-      attempt(backgroundTask.schedule());
-      attempt(askPermission().then(savePushToken));
-    } else if (wanted === false) {
-      attempt(backgroundTask.cancel());
+  // `isEnabled` becomes true after onboarding, from the Settings toggle, and at sign-in on a new phone.
+  function applyNoticeSetting(isEnabled: boolean | null) {
+    if (isEnabled) {
+      ignoreRejection(backgroundTask.schedule());
+      ignoreRejection(requestPermission().then(savePushToken));
+    } else if (isEnabled === false) {
+      ignoreRejection(backgroundTask.cancel());
     }
   }
 
-  attempt(checkPermission());
-  follow(wantsNotices(profile.getState()));
+  ignoreRejection(checkPermission());
+  applyNoticeSetting(wantsNotices(profile.getState()));
   const reportTap = () => store.setState({tapped: true});
-  const stops = [
+  const unsubscribers = [
     notifications.onOpen(reportTap),
     push?.onOpen(reportTap),
-    profile.subscribe((now, before) => {
-      if (wantsNotices(now) !== wantsNotices(before)) {
-        follow(wantsNotices(now));
+    profile.subscribe((state, previousState) => {
+      if (wantsNotices(state) !== wantsNotices(previousState)) {
+        applyNoticeSetting(wantsNotices(state));
       }
     }),
-    conditions.subscribe((now, before) => {
-      if (now.inForeground && !before.inForeground) {
-        attempt(checkPermission());
+    conditions.subscribe((state, previousState) => {
+      if (state.inForeground && !previousState.inForeground) {
+        ignoreRejection(checkPermission());
       }
     }),
   ];
-  onClose(() => stops.forEach(stop => stop?.()));
+  onClose(() => unsubscribers.forEach(unsubscribe => unsubscribe?.()));
 
   return store;
 }

@@ -20,54 +20,56 @@ export type RemoteStore<Value> = StoreApi<Remote<Value>>;
 
 export function createRemoteStore<Value extends object>(
   {conditions, onSync, onClose}: ListenerScope,
-  fetch: () => Promise<Value>,
-  cached: Value | null = null,
+  fetchValue: () => Promise<Value>,
+  cachedValue: Value | null = null,
 ): RemoteStore<Value> {
-  let watchers = 0;
-  let lastRequest = 0;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let watcherCount = 0;
+  let latestRequestId = 0;
+  let pollTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function refreshIfWatched() {
-    if (watchers > 0 && canSync(conditions.getState())) {
+    if (watcherCount > 0 && canSync(conditions.getState())) {
       await refresh();
     }
   }
 
-  async function refresh(ask = fetch) {
-    const request = ++lastRequest;
-    clearTimeout(timer);
+  async function refresh(fetchOnce = fetchValue) {
+    const requestId = ++latestRequestId;
+    clearTimeout(pollTimer);
     store.setState({refreshing: true});
-    const outcome = await ask().then(
+    const result = await fetchOnce().then(
       value => ({value, failure: null}),
       error => ({failure: reasonOf(error)}),
     );
-    if (request === lastRequest) {
-      store.setState({...outcome, refreshing: false});
+    if (requestId === latestRequestId) {
+      store.setState({...result, refreshing: false});
       const {value} = store.getState();
       if (value && 'building' in value && value.building) {
-        timer = setTimeout(refreshIfWatched, POLL_MS);
+        pollTimer = setTimeout(refreshIfWatched, POLL_MS);
       }
     }
   }
 
   const store = createStore<Remote<Value>>((_set, get) => ({
-    value: cached,
+    value: cachedValue,
     refreshing: false,
     failure: null,
     refresh,
     watch() {
-      watchers++;
+      watcherCount++;
       if (!get().refreshing) {
         void refresh();
       }
-      return () => void watchers--;
+      return () => {
+        watcherCount--;
+      };
     },
   }));
 
   onSync(refreshIfWatched);
   onClose(() => {
-    lastRequest++;
-    clearTimeout(timer);
+    latestRequestId++;
+    clearTimeout(pollTimer);
   });
   return store;
 }

@@ -11,7 +11,7 @@ import type {SwipeAction} from '../../stores/swipeStore';
 import {colors, radius, space} from '../../theme';
 import {pullOf, SIDE} from './swipeRules';
 
-const APPEARS_AT_PULL = 0.25;
+const FADE_IN_START_PROGRESS = 0.25;
 
 interface StampProps {
   action: SwipeAction;
@@ -19,19 +19,30 @@ interface StampProps {
   cardWidth: number;
 }
 
-/** Tells what letting go would do. It is solid once the card is past the threshold. */
+/** The label for `action`. It is opaque once `offset` passes the swipe threshold. */
 const Stamp = ({action, offset, cardWidth}: StampProps) => {
   const {t} = useTranslation();
-  const fade = useAnimatedStyle(() => {
-    const pull = pullOf(offset.get(), cardWidth) * SIDE[action];
-    return {opacity: interpolate(pull, [APPEARS_AT_PULL, 1], [0, 1], 'clamp')};
+  const opacityStyle = useAnimatedStyle(() => {
+    const progress = pullOf(offset.get(), cardWidth) * SIDE[action];
+    return {
+      opacity: interpolate(
+        progress,
+        [FADE_IN_START_PROGRESS, 1],
+        [0, 1],
+        'clamp',
+      ),
+    };
   });
 
   return (
     <Animated.View
       aria-hidden
       testID={`${action}-stamp`}
-      style={[styles.stamp, styles[action], fade]}>
+      style={[
+        styles.stamp,
+        action === 'keep' ? styles.keep : styles.skip,
+        opacityStyle,
+      ]}>
       <Label variant="headline" color="ink" allowFontScaling={false}>
         {t(`deck.keys.${action}`)}
       </Label>
