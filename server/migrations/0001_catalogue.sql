@@ -47,7 +47,9 @@ create table albums (
   -- Why the album filter rejects it; null while it may be dealt and dropped.
   hidden_reason text,
   first_seen_at timestamptz not null default now(),
-  pre_release_seen_at timestamptz
+  pre_release_seen_at timestamptz,
+  -- The last change of release_date or hidden_reason.
+  eligibility_changed_at timestamptz
 );
 create index on albums (artist_id);
 create index on albums (release_date);

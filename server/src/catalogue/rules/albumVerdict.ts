@@ -8,8 +8,8 @@ import {isSameName} from './sameRecord';
 
 type KnownGroup = Omit<ReleaseGroup, 'title' | 'tags'> & {genres: string[]};
 
-/** An album as Deezer has it, with all else that bears on it. */
-export interface AlbumEvidence {
+/** The Deezer and MusicBrainz data from which an album's date, genres and eligibility are derived. */
+export interface AlbumSourceData {
   title: string;
   recordType: string;
   releaseDate: CalendarDate;
@@ -18,6 +18,7 @@ export interface AlbumEvidence {
   durationSec: number | null;
   genres: string[];
   seenComplete: boolean;
+  seenAsPreRelease: boolean;
   withdrawn: boolean;
   artist: {name: string; mbid: string | null; genres: string[]};
   /** MusicBrainz's albums of this title, by anyone. */
@@ -34,7 +35,7 @@ const gapBetween = ({firstReleaseDate}: KnownGroup, date: CalendarDate) =>
     ? Math.abs(Date.parse(firstReleaseDate) - Date.parse(date))
     : UNDATED_GAP;
 
-function groupsByArtist({artist, title, groups}: AlbumEvidence) {
+function groupsByArtist({artist, title, groups}: AlbumSourceData) {
   const credited = groups.filter(group =>
     group.artistMbids.some(mbid => mbid === artist.mbid),
   );
@@ -47,7 +48,7 @@ function groupsByArtist({artist, title, groups}: AlbumEvidence) {
       );
 }
 
-function releaseGroupOf(album: AlbumEvidence): KnownGroup | undefined {
+function releaseGroupOf(album: AlbumSourceData): KnownGroup | undefined {
   const {releaseDate, namesakeDates} = album;
   const fitsNamesakeBetter = (group: KnownGroup) =>
     namesakeDates.some(
@@ -59,18 +60,19 @@ function releaseGroupOf(album: AlbumEvidence): KnownGroup | undefined {
   );
 }
 
-function dateThatCounts(album: AlbumEvidence, group?: KnownGroup) {
-  const first = group?.firstReleaseDate;
-  if (!first || first >= album.releaseDate.slice(0, first.length)) {
+/** The earlier of the two services' dates, unless `group` may hold the announced date of a postponed album. */
+function resolveReleaseDate(album: AlbumSourceData, group?: KnownGroup) {
+  const groupDate = group?.firstReleaseDate;
+  if (!groupDate || groupDate >= album.releaseDate.slice(0, groupDate.length)) {
     return album.releaseDate;
   }
   const mayBePostponed =
-    !album.seenComplete &&
+    (album.seenAsPreRelease || !album.seenComplete) &&
     gapBetween(group, album.releaseDate) < LONGEST_POSTPONEMENT_MS;
-  return mayBePostponed ? album.releaseDate : `${first}-01-01`.slice(0, 10);
+  return mayBePostponed ? album.releaseDate : `${groupDate}-01-01`.slice(0, 10);
 }
 
-function genresOf(album: AlbumEvidence, group?: KnownGroup) {
+function genresOf(album: AlbumSourceData, group?: KnownGroup) {
   if (group?.genres.length) {
     return group.genres;
   }
@@ -79,9 +81,9 @@ function genresOf(album: AlbumEvidence, group?: KnownGroup) {
 }
 
 /** Depends only on the evidence, so the order in which that arrived does not matter. */
-export function verdictOn(album: AlbumEvidence, today: CalendarDate) {
+export function verdictOn(album: AlbumSourceData, today: CalendarDate) {
   const group = releaseGroupOf(album);
-  const releaseDate = dateThatCounts(album, group);
+  const releaseDate = resolveReleaseDate(album, group);
   const facts = {
     ...album,
     secondaryTypes: group?.secondaryTypes,

@@ -2,15 +2,20 @@ import type {PoolClient} from 'pg';
 import type {Context} from '../../context';
 import {inTransaction} from '../../database/pool';
 import {catalogueDate} from '../importDates';
-import {verdictOn, type AlbumEvidence} from '../rules/albumVerdict';
+import {verdictOn, type AlbumSourceData} from '../rules/albumVerdict';
 
-async function judgeAlbums(tx: PoolClient, artistId: number, now: Date) {
-  const {rows} = await tx.query<AlbumEvidence & {id: number}>({
-    name: 'albumEvidence',
+async function updateDerivedColumns(
+  tx: PoolClient,
+  artistId: number,
+  now: Date,
+) {
+  const {rows} = await tx.query<AlbumSourceData & {id: number}>({
+    name: 'albumSourceData',
     text: `select albums.id, albums.title, albums.record_type as "recordType",
        albums.track_count as "trackCount", albums.available_track_count as "availableTrackCount",
        deezer.release_date as "releaseDate", deezer.duration_sec as "durationSec",
        deezer.genres, deezer.seen_complete as "seenComplete", deezer.withdrawn,
+       albums.pre_release_seen_at is not null as "seenAsPreRelease",
        to_json(artists) as artist,
        array(
          select json_build_object(
@@ -36,13 +41,16 @@ async function judgeAlbums(tx: PoolClient, artistId: number, now: Date) {
   await tx.query(
     `update albums
      set mb_release_group_id = "releaseGroupMbid", release_date = "releaseDate",
-       genres = verdict.genres, hidden_reason = "hiddenReason",
-       pre_release_seen_at = coalesce(pre_release_seen_at, case when "isPreRelease" then $2::timestamptz end)
-     from json_to_recordset($1) as verdict (id bigint, "releaseGroupMbid" uuid, "releaseDate" date,
+       genres = derived.genres, hidden_reason = "hiddenReason",
+       pre_release_seen_at = coalesce(pre_release_seen_at, case when "isPreRelease" then $2::timestamptz end),
+       eligibility_changed_at = case
+         when (release_date, hidden_reason) is distinct from ("releaseDate", "hiddenReason") then $2
+         else eligibility_changed_at end
+     from json_to_recordset($1) as derived (id bigint, "releaseGroupMbid" uuid, "releaseDate" date,
        genres text[], "hiddenReason" text, "isPreRelease" boolean)
-     where albums.artist_id = $3 and albums.id = verdict.id and (
+     where albums.artist_id = $3 and albums.id = derived.id and (
        (mb_release_group_id, release_date, albums.genres, hidden_reason)
-         is distinct from ("releaseGroupMbid", "releaseDate", verdict.genres, "hiddenReason")
+         is distinct from ("releaseGroupMbid", "releaseDate", derived.genres, "hiddenReason")
        or ("isPreRelease" and pre_release_seen_at is null))`,
     [
       JSON.stringify(rows.map(row => ({id: row.id, ...verdictOn(row, today)}))),
@@ -66,7 +74,7 @@ export const changeEvidence = <T>(
       artistId,
     ]);
     const result = await change(tx);
-    await judgeAlbums(tx, artistId, now());
+    await updateDerivedColumns(tx, artistId, now());
     return result;
   });
 
