@@ -1,5 +1,5 @@
 import {setTimeout as sleep} from 'node:timers/promises';
-import {untilStopped} from '../server/src/bin/runProcess';
+import {waitForStopSignal} from '../server/src/bin/runProcess';
 import {createLog} from '../server/src/log';
 import {checkPorts} from './command/checkPorts';
 import {databaseNameOf, openDevDatabase} from './command/devDatabase';
@@ -66,7 +66,7 @@ async function main() {
     ? startPreview(options.port + 2, stack.apiUrl)
     : undefined;
   const ended = Promise.race([
-    untilStopped(),
+    waitForStopSignal(),
     orphaned,
     ...(preview ? [preview.running] : []),
   ]).then(() => 'ended');

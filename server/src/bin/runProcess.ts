@@ -1,4 +1,4 @@
-import {setTimeout} from 'node:timers';
+import {setTimeout as sleep} from 'node:timers/promises';
 import type {Pool} from 'pg';
 import type {Logger} from 'pino';
 import type {Context} from '../context';
@@ -48,14 +48,17 @@ export async function runProcess<S extends DatabaseSettings>(
   }
 }
 
+async function exitAfterTimeout(): Promise<never> {
+  await sleep(SHUTDOWN_TIMEOUT_MS, undefined, {ref: false});
+  console.error(`Shutdown timed out after ${SHUTDOWN_TIMEOUT_MS} ms`);
+  process.exit(1);
+}
+
 /** Resolves at SIGTERM or SIGINT. A process still running SHUTDOWN_TIMEOUT_MS later exits with code 1. */
-export const waitForStopSignal = (): Promise<void> =>
-  new Promise(resolve => {
-    // Not `once`: npm forwards a SIGINT that the terminal has already delivered.
-    for (const signal of ['SIGTERM', 'SIGINT']) {
-      process.on(signal, () => {
-        setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
-        resolve();
-      });
-    }
-  });
+export async function waitForStopSignal(): Promise<void> {
+  // Not `once`: npm forwards a SIGINT that the terminal has already delivered.
+  await new Promise(resolve =>
+    process.on('SIGTERM', resolve).on('SIGINT', resolve),
+  );
+  void exitAfterTimeout();
+}
