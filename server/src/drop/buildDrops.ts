@@ -1,20 +1,53 @@
 import type {CalendarDate} from '@tapedrop/contract';
+import {min} from 'date-fns/min';
+import {subHours} from 'date-fns/subHours';
+import {subWeeks} from 'date-fns/subWeeks';
 import type {Pool, PoolClient} from 'pg';
 import {inTransaction} from '../database/pool';
 import {firstPeriod, latestDueFriday, periodsAfter} from './dropPeriods';
-import {insertDrops, topUpDrops} from './fillDrops';
+import {
+  LATE_ALBUM_WEEKS,
+  matchAlbums,
+  readFollows,
+  type DropGroup,
+} from './matchAlbums';
+import {
+  appendAlbums,
+  deleteExpiredDrops,
+  insertDrops,
+  readDropGroups,
+} from './storedDrops';
 
-/** A listener's swipes wait while their chunk is built, so chunks stay short. */
-const CHUNK_SIZE = 1000;
-const BEFORE_EVERY_ID = '00000000-0000-0000-0000-000000000000';
+/** Bounds how long a chunk's row locks block its listeners' edits. */
+const CHUNK_SIZE = 2500;
+const MIN_UUID = '00000000-0000-0000-0000-000000000000';
+const UNIX_EPOCH = new Date(0);
 
-/** Listeners in one zone whose drops have come equally far. */
+/** An album's timestamp precedes its import's commit, so a concurrent build can miss it. */
+const IMPORT_OVERLAP_HOURS = 1;
+
+/** Listeners with the same time zone and the same latest drop, or none. */
 type Cohort = {userIds: string[]; timezone: string} & (
-  | {weekOf: CalendarDate; announcedUntil: Date}
-  | {weekOf: null; onboardedAt: Date}
+  | {weekOf: CalendarDate; announcedUntil: Date; builtAt: Date}
+  | {weekOf: null; builtAt: null; onboardedAt: Date}
 );
 
-function duePeriods(cohort: Cohort, now: Date) {
+async function readCohorts(tx: PoolClient, userIds: string[]) {
+  const {rows} = await tx.query<Cohort>(
+    `select json_agg(id) as "userIds", timezone,
+       week_of as "weekOf", announced_until as "announcedUntil", built_at as "builtAt",
+       case when week_of is null then onboarded_at end as "onboardedAt"
+     from users left join lateral (
+       select * from drops where user_id = users.id order by week_of desc limit 1
+     ) latest on true
+     where id = any($1) and onboarded_at is not null
+     group by timezone, "weekOf", "announcedUntil", "builtAt", "onboardedAt"`,
+    [userIds],
+  );
+  return rows;
+}
+
+function listDuePeriods(cohort: Cohort, now: Date) {
   if (cohort.weekOf !== null) {
     return periodsAfter(cohort, cohort.timezone, now);
   }
@@ -22,35 +55,63 @@ function duePeriods(cohort: Cohort, now: Date) {
   return [first, ...periodsAfter(first, cohort.timezone, now)];
 }
 
-/** Builds the drops that these listeners are owed. The caller holds their locks. */
-export async function buildDropsOf(
+const listDueGroups = (cohorts: Cohort[], now: Date): DropGroup[] =>
+  cohorts.flatMap(cohort =>
+    listDuePeriods(cohort, now).map(period => ({
+      ...period,
+      userIds: cohort.userIds,
+      builtAt: now,
+      minEligibleAt: UNIX_EPOCH,
+    })),
+  );
+
+/** Returns the drops that still accepted late albums at the previous build, and those of `rebuildWeeks`. */
+async function readOpenGroups(
+  tx: PoolClient,
+  cohorts: Cohort[],
+  rebuildWeeks: CalendarDate[],
+): Promise<DropGroup[]> {
+  const buildTimes = cohorts.flatMap(cohort => cohort.builtAt ?? []);
+  if (buildTimes.length === 0) {
+    return [];
+  }
+  const groups = await readDropGroups(
+    tx,
+    cohorts.flatMap(cohort => cohort.userIds),
+    subWeeks(min(buildTimes), LATE_ALBUM_WEEKS),
+    rebuildWeeks,
+  );
+  return groups.map(group => ({
+    ...group,
+    minEligibleAt: rebuildWeeks.includes(group.weekOf)
+      ? UNIX_EPOCH
+      : subHours(group.builtAt, IMPORT_OVERLAP_HOURS),
+  }));
+}
+
+/**
+ * Inserts the drops of `userIds` that are due at `now`, appends late albums to
+ * their earlier drops, and matches `rebuildWeeks` against the whole catalogue.
+ * The caller holds the users' row locks. Returns the number of inserted drops.
+ */
+export async function buildListenerDrops(
   tx: PoolClient,
   userIds: string[],
   now: Date,
+  rebuildWeeks: CalendarDate[] = [],
 ): Promise<number> {
-  const {rows: cohorts} = await tx.query<Cohort>(
-    `select array_agg(id) as "userIds", timezone,
-       week_of as "weekOf", announced_until as "announcedUntil",
-       case when week_of is null then onboarded_at end as "onboardedAt"
-     from users left join lateral (
-       select week_of, announced_until from drops
-       where user_id = users.id order by week_of desc limit 1
-     ) latest on true
-     where id = any($1) and onboarded_at is not null
-     group by timezone, "weekOf", "announcedUntil", "onboardedAt"`,
-    [userIds],
-  );
-  const plans = cohorts.flatMap(cohort =>
-    duePeriods(cohort, now).map(period => ({
-      ...period,
-      userIds: cohort.userIds,
-    })),
-  );
-  await topUpDrops(tx, userIds);
-  return insertDrops(tx, plans, now);
+  const cohorts = await readCohorts(tx, userIds);
+  const follows = await readFollows(tx, userIds);
+
+  const openGroups = await readOpenGroups(tx, cohorts, rebuildWeeks);
+  await appendAlbums(tx, await matchAlbums(tx, openGroups, follows));
+
+  const dueGroups = listDueGroups(cohorts, now);
+  await deleteExpiredDrops(tx, dueGroups);
+  return insertDrops(tx, await matchAlbums(tx, dueGroups, follows));
 }
 
-async function dueFridayByZone(db: Pool, now: Date) {
+async function readDueFridaysByZone(db: Pool, now: Date) {
   const {rows} = await db.query<{timezone: string}>(
     'select distinct timezone from users',
   );
@@ -59,7 +120,7 @@ async function dueFridayByZone(db: Pool, now: Date) {
   );
 }
 
-/** Skips whoever is busy or being deleted: their next read, or the next run, builds theirs. */
+/** Skips locked rows. A skipped listener's drop is built by their next read or the next run. */
 async function lockDueListeners(
   tx: PoolClient,
   dueFridays: Record<string, CalendarDate>,
@@ -77,24 +138,24 @@ async function lockDueListeners(
   return rows.map(row => row.id);
 }
 
-/** Builds every drop that is due at `now`, and tells how many. Safe to run side by side. */
+/** Builds every drop that is due at `now` and returns their count. Safe to run concurrently. */
 export async function buildDueDrops(db: Pool, now: Date): Promise<number> {
-  const dueFridays = await dueFridayByZone(db, now);
-  const buildChunkAfter = (afterId: string) =>
+  const dueFridays = await readDueFridaysByZone(db, now);
+  const buildChunk = (afterId: string) =>
     inTransaction(db, async tx => {
       const userIds = await lockDueListeners(tx, dueFridays, afterId);
       return {
         lastId: userIds.at(-1),
-        built: await buildDropsOf(tx, userIds, now),
+        dropCount: await buildListenerDrops(tx, userIds, now),
       };
     });
 
-  let total = 0;
-  let afterId: string | undefined = BEFORE_EVERY_ID;
+  let totalCount = 0;
+  let afterId: string | undefined = MIN_UUID;
   while (afterId) {
-    const {lastId, built} = await buildChunkAfter(afterId);
-    total += built;
+    const {lastId, dropCount} = await buildChunk(afterId);
+    totalCount += dropCount;
     afterId = lastId;
   }
-  return total;
+  return totalCount;
 }

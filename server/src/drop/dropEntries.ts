@@ -45,7 +45,9 @@ export function toEntry(album: Album, links: Link[]): DropEntry {
   };
 }
 
-/** What can be played now comes first, and followed artists before connected ones. */
-export const byInterest = (a: DropEntry, b: DropEntry): number =>
+/** Sort order: released before pre-release, followed before connected, then artist and title. */
+export const compareEntries = (a: DropEntry, b: DropEntry): number =>
   Number(a.album.isPreRelease) - Number(b.album.isPreRelease) ||
-  Number(a.via !== null) - Number(b.via !== null);
+  Number(a.via !== null) - Number(b.via !== null) ||
+  a.album.artistName.localeCompare(b.album.artistName) ||
+  a.album.title.localeCompare(b.album.title);

@@ -17,6 +17,27 @@ export interface DropPeriod {
   isFirst: boolean;
 }
 
+export interface AlbumDates {
+  releaseDate: CalendarDate;
+  /** When the import first saw the album as a pre-release; null if it never did. */
+  announcedAt: Date | null;
+}
+
+/** True if the album is released in `period`, or announced in it with a later release date. */
+export function isInPeriod(
+  {releaseDate, announcedAt}: AlbumDates,
+  period: DropPeriod,
+): boolean {
+  if (releaseDate <= period.lastDay) {
+    return releaseDate >= period.firstDay;
+  }
+  return (
+    announcedAt !== null &&
+    announcedAt >= period.announcedFrom &&
+    announcedAt < period.announcedUntil
+  );
+}
+
 /** The latest Friday whose 06:00 has come in that zone. */
 export function latestDueFriday(timezone: string, now: Date): CalendarDate {
   const local = new TZDate(now, timezone);

@@ -1,5 +1,5 @@
 import type {PoolClient} from 'pg';
-import {buildDropsOf} from './buildDrops';
+import {buildListenerDrops} from './buildDrops';
 
 /** Called under the listener's lock, once `users.onboarded_at` is set. */
 export async function buildFirstDrop(
@@ -7,5 +7,5 @@ export async function buildFirstDrop(
   userId: string,
   now: Date,
 ): Promise<void> {
-  await buildDropsOf(tx, [userId], now);
+  await buildListenerDrops(tx, [userId], now);
 }
