@@ -1,11 +1,13 @@
 import supertest from 'supertest';
 import {startInbox} from '../../../dev/outside/inbox';
 import {keyedHash} from '../../src/auth/keyedHash';
+import {inTransaction} from '../../src/database/pool';
 import {keep, phoneOf, skip} from '../support/edits';
 import {addAlbum} from '../support/rows';
 import {startServerWithScene} from '../support/scene';
 import {mailedCode, signInByMail} from '../support/signIn';
 import {tablesHolding} from '../support/tablesHolding';
+import {waitForLockWaiters} from '../support/waitForLockWaiters';
 
 let inbox, server, artists, albums, taste;
 
@@ -81,4 +83,24 @@ test('requests from another phone during the deletion succeed or get 401', async
     }
     expect(await tablesHolding(server.db, [id])).toEqual([]);
   }
+});
+
+test('a deletion and a concurrent sign-in do not deadlock', async () => {
+  const {id, email, http} = await server.addListener();
+  const code = await mailedCode(server.guest, inbox, email);
+
+  // Holding the user's row lets both requests take their first lock before either finishes.
+  const statuses = await inTransaction(server.db, async tx => {
+    await tx.query('select from users where id = $1 for update', [id]);
+    const deletion = http.delete('/me').then(response => response.status);
+    await waitForLockWaiters(server.db, 1);
+    const signIn = server.guest
+      .post('/auth/verify')
+      .send({email, code})
+      .then(response => response.status);
+    await waitForLockWaiters(server.db, 2);
+    return [deletion, signIn];
+  });
+
+  expect(await Promise.all(statuses)).toEqual([204, 400]);
 });
