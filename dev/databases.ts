@@ -1,5 +1,5 @@
 import {Client, escapeIdentifier} from 'pg';
-import '../server/src/database/pool';
+import {setDefaultUser} from '../server/src/database/pool';
 
 /** The PostgreSQL server on which dev runs, tests and benchmarks make their databases. */
 export const postgresUrl = (): string =>
@@ -12,6 +12,7 @@ export function databaseUrlOf(name: string): string {
 }
 
 async function administer(sql: string, values?: string[]) {
+  setDefaultUser(postgresUrl());
   const client = new Client(databaseUrlOf('postgres'));
   await client.connect();
   try {

@@ -4,14 +4,19 @@ import {DatabaseError} from 'pg';
 const OUTAGE_STATES = /^(08|53|57)/;
 
 // pg gives these errors no code.
-const LOST_CONNECTION =
-  /^Connection terminated|is not queryable$|^timeout exceeded when trying to connect/;
+const CONNECTION_ERROR_MESSAGES =
+  /^Connection terminated|is not queryable$|^timeout exceeded when trying to connect|^Query read timeout/;
 
-/** Whether the database could not be reached, so that the same request may work later. */
-export const isOutage = (error: unknown): boolean =>
-  error instanceof DatabaseError
-    ? OUTAGE_STATES.test(error.code ?? '')
-    : error instanceof AggregateError
-      ? error.errors.some(isOutage)
-      : error instanceof Error &&
-        ('syscall' in error || LOST_CONNECTION.test(error.message));
+/** Whether `error` means that the database is unreachable, so that a retry may succeed. */
+export function isOutage(error: unknown): boolean {
+  if (error instanceof DatabaseError) {
+    return OUTAGE_STATES.test(error.code ?? '');
+  }
+  if (error instanceof AggregateError) {
+    return error.errors.some(isOutage);
+  }
+  return (
+    error instanceof Error &&
+    ('syscall' in error || CONNECTION_ERROR_MESSAGES.test(error.message))
+  );
+}

@@ -6,20 +6,28 @@ import type {Logger} from 'pino';
 types.setTypeParser(types.builtins.DATE, text => text);
 types.setTypeParser(types.builtins.INT8, Number);
 
-// Unlike psql, pg finds no user when the address names none and $USER is unset.
-process.env.PGUSER ??= userInfo().username;
-
 /** Short enough for the app, which waits 15 s, to get a 503 instead of silence. */
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** The pool, or one connection inside a transaction. */
 export type Queryable = Pick<Pool, 'query'>;
 
+/**
+ * Defaults to the OS user, as psql does, when `databaseUrl` names none.
+ * Conditional, because `userInfo` throws for a container UID with no passwd entry.
+ */
+export function setDefaultUser(databaseUrl: string): void {
+  if (!new URL(databaseUrl).username) {
+    process.env.PGUSER ??= userInfo().username;
+  }
+}
+
 export function createPool(
   databaseUrl: string,
   log: Logger,
   config?: PoolConfig,
 ): Pool {
+  setDefaultUser(databaseUrl);
   const pool = new Pool({
     connectionString: databaseUrl,
     // Statements that are not awaited one by one share a round trip.
