@@ -13,6 +13,8 @@ import {
 import type {Transport} from './transport';
 
 const PAGE_SIZE = '100';
+/** A composer has thousands of releases. Deezer lists albums before EPs and singles. */
+const MAX_LIST_LENGTH = 1000;
 
 const artistPage = pageOf(artistReply);
 const albumHitPage = pageOf(albumHitReply);
@@ -28,7 +30,7 @@ export class DeezerService {
   }
 
   async relatedArtists(artistId: number): Promise<DeezerArtist[]> {
-    const related = await this.getAll(
+    const related = await this.getAllPages(
       `/artist/${artistId}/related`,
       artistPage,
     );
@@ -50,11 +52,11 @@ export class DeezerService {
 
   /** Every release of any type, in no useful order. */
   albumsOf(artistId: number): Promise<ListedAlbum[]> {
-    return this.getAll(`/artist/${artistId}/albums`, listedAlbumPage);
+    return this.getAllPages(`/artist/${artistId}/albums`, listedAlbumPage);
   }
 
   tracksOf(albumId: number) {
-    return this.getAll(`/album/${albumId}/tracks`, trackPage);
+    return this.getAllPages(`/album/${albumId}/tracks`, trackPage);
   }
 
   async album(id: number): Promise<AlbumCopy | null> {
@@ -86,15 +88,15 @@ export class DeezerService {
     );
   }
 
-  private async getAll<T>(
+  private async getAllPages<T>(
     path: string,
     schema: ReturnType<typeof pageOf<T>>,
     index = 0,
   ): Promise<T[]> {
     const query = {limit: PAGE_SIZE, index: String(index)};
     const {rows = [], nextIndex} = (await this.get(path, schema, query)) ?? {};
-    return nextIndex && nextIndex > index
-      ? [...rows, ...(await this.getAll(path, schema, nextIndex))]
+    return nextIndex && nextIndex > index && nextIndex < MAX_LIST_LENGTH
+      ? [...rows, ...(await this.getAllPages(path, schema, nextIndex))]
       : rows;
   }
 }

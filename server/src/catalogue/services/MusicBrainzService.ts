@@ -13,6 +13,8 @@ import type {Transport} from './transport';
 
 /** Later pages of a search repeat and lose rows, so only the first is ever read. */
 const PAGE_SIZE = 100;
+/** URL-encoded. A query of about twice this length gets HTTP 414. */
+const MAX_QUERY_LENGTH = 4000;
 
 const phrase = (words: string) => `"${words.replace(/["\\]/g, '\\$&')}"`;
 
@@ -75,25 +77,32 @@ export class MusicBrainzService {
     );
   }
 
-  /** Albums of any date that may be these. The hits are loose, so callers compare the names. */
-  async albumsNamed(
+  /** Release groups of any date that may match `albums`. The search is fuzzy, so callers compare the names. */
+  async searchAlbumsByName(
     albums: {artistName: string; title: string}[],
   ): Promise<ReleaseGroup[]> {
     if (albums.length === 0) {
       return [];
     }
-    const clauses = albums.map(
-      ({artistName, title}) =>
-        `(artist:${phrase(artistName)} AND releasegroup:${phrase(title)} AND primarytype:album)`,
-    );
-    const {groups, hasMore} = await this.searchGroups(clauses.join(' OR '));
-    if (!hasMore || albums.length === 1) {
-      return groups;
+    const query = albums
+      .map(
+        ({artistName, title}) =>
+          `(artist:${phrase(artistName)} AND releasegroup:${phrase(title)} AND primarytype:album)`,
+      )
+      .join(' OR ');
+    if (albums.length === 1) {
+      return (await this.searchGroups(query)).groups;
     }
-    const half = Math.ceil(albums.length / 2);
+    if (new URLSearchParams({query}).toString().length <= MAX_QUERY_LENGTH) {
+      const {groups, hasMore} = await this.searchGroups(query);
+      if (!hasMore) {
+        return groups;
+      }
+    }
+    const middleIndex = Math.ceil(albums.length / 2);
     return [
-      ...(await this.albumsNamed(albums.slice(0, half))),
-      ...(await this.albumsNamed(albums.slice(half))),
+      ...(await this.searchAlbumsByName(albums.slice(0, middleIndex))),
+      ...(await this.searchAlbumsByName(albums.slice(middleIndex))),
     ];
   }
 

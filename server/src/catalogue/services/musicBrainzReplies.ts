@@ -126,8 +126,15 @@ export const releaseGroupSearchReply = z
 
 const errorReply = z.object({error: text});
 
-/** Null when MusicBrainz has no such thing. It may say that it is busy under HTTP 200. */
+/** Statuses that reject one request. They are not retried and do not count towards an outage. */
+const BAD_REQUEST_STATUSES = [400, 414];
+
+/** Returns null for HTTP 404. The body is always checked for `error`, which also occurs under HTTP 200. */
 export function readReply<T>(schema: z.ZodType<T>, reply: Reply): T | null {
+  const summary = `MusicBrainz returned HTTP ${reply.status}`;
+  if (BAD_REQUEST_STATUSES.includes(reply.status)) {
+    throw new Error(`${summary}: ${reply.body}`);
+  }
   const json = jsonOf('MusicBrainz', reply);
   const error = errorReply.safeParse(json).data?.error;
   if (reply.status === 200 && error === undefined) {
@@ -136,10 +143,7 @@ export function readReply<T>(schema: z.ZodType<T>, reply: Reply): T | null {
   if (reply.status === 404) {
     return null;
   }
-  const message = `MusicBrainz answered HTTP ${reply.status}: ${error}`;
-  throw reply.status === 400
-    ? new Error(message)
-    : new ServiceUnavailable(message);
+  throw new ServiceUnavailable(`${summary}: ${error}`);
 }
 
 /** Plain text, one name a line. A refusal is JSON or HTML. */

@@ -66,7 +66,7 @@ export async function mbidByTitles(
   {id, name}: Identity,
 ): Promise<string | null> {
   const listed = await deezer.albumsOf(id);
-  const groups = await musicBrainz.albumsNamed(
+  const groups = await musicBrainz.searchAlbumsByName(
     uniq(listed.map(album => plainTitle(album.title)))
       .slice(0, TITLES_TO_COMPARE)
       .map(title => ({artistName: name, title})),

@@ -23,7 +23,7 @@ export async function vetAlbums(
     [albumIds],
   );
   await ensureGenreNames(context);
-  await saveReleaseGroups(db, await musicBrainz.albumsNamed(albums));
+  await saveReleaseGroups(db, await musicBrainz.searchAlbumsByName(albums));
   const artistIds = uniq(albums.map(album => album.artistId));
   for (const artistId of artistIds) {
     await judgeAgain(context, artistId);
