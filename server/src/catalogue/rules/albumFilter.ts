@@ -16,16 +16,23 @@ const EXCLUDED_WORD =
 
 const EDITION_MARK = String.raw`(?!the )\S+ edition|edition (limitee|speciale|collector)|edicion especial|bonus (tracks?|version|tracks? version)|re ?issued?`;
 const MARK_AT_END = new RegExp(String.raw` (${EDITION_MARK})( \d{4})?$`);
-const MARK_IN_BRACKETS = new RegExp(
-  `(^| )(${EDITION_MARK})( |$)|^(the )?(extended|instrumentals?)( versions?| mixes)?$`,
-);
+const MARK_ANYWHERE = new RegExp(`(^| )(${EDITION_MARK})( |$)`);
+/** Ordinary words that mark an edition only as a whole subtitle or bracketed part. */
+const STANDALONE_MARK =
+  /^((the )?(extended|instrumentals?)( versions?| mixes)?|complete|directors cut|redux|reloaded)$/;
 const BRACKETED = /[([（【][^)\]）】]*/g;
+const SUBTITLE_SEPARATOR = /: | [-–—] /;
 
-const hasEditionMark = (title: string) =>
-  MARK_AT_END.test(foldName(title)) ||
-  (title.match(BRACKETED) ?? []).some(part =>
-    MARK_IN_BRACKETS.test(foldName(part)),
+function hasEditionMark(title: string) {
+  const mainTitle = title.replace(BRACKETED, '');
+  const bracketedParts = (title.match(BRACKETED) ?? []).map(foldName);
+  const subtitles = mainTitle.split(SUBTITLE_SEPARATOR).slice(1).map(foldName);
+  return (
+    MARK_AT_END.test(foldName(mainTitle)) ||
+    bracketedParts.some(part => MARK_ANYWHERE.test(part)) ||
+    [...bracketedParts, ...subtitles].some(part => STANDALONE_MARK.test(part))
   );
+}
 
 /** A fact that is not known yet counts in the album's favour. */
 interface AlbumFacts {
