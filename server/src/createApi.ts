@@ -6,7 +6,7 @@ import {loadTimezones} from './account/timezones';
 import {authRoutes} from './auth/authRoutes';
 import {limitListeners} from './auth/limitListeners';
 import {requireSession} from './auth/sessions';
-import {catalogueRoutes} from './catalogue/catalogueRoutes';
+import {createCatalogueRoutes} from './catalogue/catalogueRoutes';
 import type {ApiContext} from './context';
 import {startDealer} from './deck/dealer';
 import {deckRoutes} from './deck/deckRoutes';
@@ -17,7 +17,7 @@ import {forbidCaching} from './http/forbidCaching';
 import {healthRoutes} from './http/healthRoutes';
 import {logRequests} from './http/logRequests';
 import {Refusal} from './http/Refusal';
-import {searchRoutes} from './search/searchRoutes';
+import {createSearchRoutes} from './search/searchRoutes';
 import {shelfRoutes} from './shelf/shelfRoutes';
 
 export interface Api {
@@ -51,8 +51,8 @@ export async function createApi(context: ApiContext): Promise<Api> {
     deckRoutes(dealer),
     shelfRoutes(context),
     accountRoutes(context, findTimezone),
-    searchRoutes(context),
-    catalogueRoutes(context, dealer.explainAlbum),
+    createSearchRoutes(context),
+    createCatalogueRoutes(context, dealer.explainAlbum),
     dropRoutes(context),
     () => {
       throw new Refusal('not_found', 'There is no such route');

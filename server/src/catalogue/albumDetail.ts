@@ -3,6 +3,8 @@ import type {Context} from '../context';
 import type {Queryable} from '../database/pool';
 import {Refusal} from '../http/Refusal';
 import {ALBUM_JSON, TRACK_JSON, type AlbumRow} from './albumRows';
+import {queueSteps} from './queue/requestSteps';
+import {step, UPKEEP} from './queue/stepKinds';
 import {connectServices} from './services/connectServices';
 import {copyIdsOf} from './store/albums';
 import {saveTracks} from './store/tracks';
@@ -41,26 +43,32 @@ async function renewPreviews(context: Context, albumId: number) {
       return saveTracks(db, albumId, copy.tracks);
     }
   }
-  // Deezer has dropped the album, so its old links will never play again.
+  // Deezer returned no copy. The recheck hides the album, or restores its previews if the error was transient.
   await db.query(
     'update tracks set preview_url = null, preview_expires_at = null where album_id = $1',
     [albumId],
   );
+  await queueSteps(db, [step('recheck', albumId, UPKEEP)], {
+    now: context.now(),
+    hours: {recheck: 0},
+  });
 }
 
-/** An album by any of its ids, with fresh preview links unless Deezer is down. */
-export async function albumWithPreviews(
+/** Reads an album by any of its ids. Stale preview URLs are renewed unless Deezer or `consumeQuota` rejects. */
+export async function getAlbumWithPreviews(
   context: Context,
   id: number,
+  consumeQuota: () => Promise<unknown>,
 ): Promise<AlbumWithTracks> {
   const stored = await readAlbum(context.db, id);
   if (!stored.tracks.some(track => isPreviewStale(track, context.now()))) {
     return stored;
   }
   try {
+    await consumeQuota();
     await renewPreviews(context, Number(stored.album.id));
   } catch (err) {
-    context.log.warn({err}, 'previews were not renewed');
+    context.log.warn({err, albumId: id}, 'preview renewal failed');
     return stored;
   }
   return readAlbum(context.db, id);

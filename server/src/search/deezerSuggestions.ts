@@ -14,22 +14,23 @@ const tidy = (query: string) =>
     .replace(/[\s\p{Cc}]+/gu, ' ');
 
 /**
- * The artists that Deezer finds for a query, now in our catalogue.
- * None when it is slow or down; the next search then asks again.
+ * Stores Deezer's results for `rawQuery` in `artists` and returns their ids.
+ * Returns [] and caches nothing if Deezer fails, times out or `consumeQuota` rejects.
  */
-export async function deezerSuggestions(
+export async function getDeezerSuggestions(
   context: Context,
-  typed: string,
+  rawQuery: string,
+  consumeQuota: () => Promise<unknown>,
 ): Promise<number[]> {
   const {db, log} = context;
-  const query = tidy(typed);
+  const query = tidy(rawQuery);
   const hash = createHash('sha256').update(query).digest();
   const now = context.now();
-  const forgetBefore = subHours(now, REMEMBERED_HOURS);
+  const expiryCutoff = subHours(now, REMEMBERED_HOURS);
 
   const {rows} = await db.query<{artist_ids: string[]}>(
     'select artist_ids from deezer_searches where query_hash = $1 and asked_at >= $2',
-    [hash, forgetBefore],
+    [hash, expiryCutoff],
   );
   if (rows[0]) {
     return rows[0].artist_ids.map(Number);
@@ -37,15 +38,16 @@ export async function deezerSuggestions(
 
   let artistIds;
   try {
+    await consumeQuota();
     const deadline = AbortSignal.timeout(DEADLINE_MS);
     artistIds = await findArtistsOnDeezer(context, query, deadline);
   } catch {
     // The error may quote the query, which stays out of the log.
-    log.warn('artist search answered without Deezer');
+    log.warn('Deezer artist search failed; using the catalogue only');
     return [];
   }
   await db.query('delete from deezer_searches where asked_at < $1', [
-    forgetBefore,
+    expiryCutoff,
   ]);
   await db.query(
     `insert into deezer_searches (query_hash, artist_ids, asked_at)

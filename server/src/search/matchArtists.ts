@@ -5,6 +5,8 @@ import {prefixOf} from './searchTerms';
 const MAX_MATCHES = 20;
 /** Prefixes up to this long have an index that is already in order of fans. */
 const RANKED_PREFIX_LENGTH = 3;
+/** "the pixies" matches Pixies, and "cure, the" matches The Cure. */
+const ARTICLE = /^the\s+|\s+the$/i;
 
 function startsWithSql(prefix: string): string {
   const {length} = [...prefix];
@@ -14,8 +16,8 @@ function startsWithSql(prefix: string): string {
 }
 
 /**
- * Exact names, then names with a word that starts with the query, each by
- * fans; then `suggestedIds` in their order, however they are spelled.
+ * Returns exact matches of `query`, then word-prefix matches, each ordered by
+ * fans, then `suggestedIds` in the given order.
  */
 export async function matchArtists(
   db: Queryable,
@@ -26,26 +28,29 @@ export async function matchArtists(
   if (!prefix) {
     return [];
   }
-  const bestKnownWhere = (condition: string) =>
+  const selectTopByFans = (condition: string) =>
     `(select distinct fans, artist_id from artist_terms where ${condition}
       order by fans desc, artist_id limit ${MAX_MATCHES})`;
   const {rows} = await db.query<ArtistMatch>(
-    `with found (artist_id, tier, place) as (
+    `with found (artist_id, tier, sort_key) as (
        select artist_id, 1, -fans
-       from ${bestKnownWhere('term = $1 and is_whole_name')} exact
+       from ${selectTopByFans('term = $1 and is_whole_name')} exact
        union all
        select artist_id, 2, -fans
-       from ${bestKnownWhere(startsWithSql(prefix))} started
+       from ${selectTopByFans(startsWithSql(prefix))} prefixed
        union all
-       select id, 3, place
-       from unnest($2::bigint[]) with ordinality as suggested (id, place)
+       select artist_id, 2, -fans
+       from ${selectTopByFans('term = $3 and is_whole_name')} without_article
+       union all
+       select id, 3, sort_key
+       from unnest($2::bigint[]) with ordinality as suggested (id, sort_key)
      )
      select id::text, name, picture_url as "pictureUrl", disambiguation, genres, fans
      from (select distinct on (artist_id) * from found order by artist_id, tier) best
      join artists on artists.id = artist_id
-     order by tier, place, artist_id
+     order by tier, sort_key, artist_id
      limit ${MAX_MATCHES}`,
-    [prefix, suggestedIds],
+    [prefix, suggestedIds, prefixOf(query.replace(ARTICLE, ''))],
   );
   return rows;
 }

@@ -63,6 +63,13 @@ test.each(
   expect(await namesFor(query)).toContain(name);
 });
 
+test.each([
+  ['The Bjork', 'Björk'],
+  ['cure, the', 'The Cure'],
+])('"%s" finds %s despite the added or moved article', async (query, name) => {
+  expect(await namesFor(query)).toEqual([name]);
+});
+
 test('a voicing mark makes another kana', async () => {
   expect(await namesFor('ハ')).toEqual(['ハンド']);
   expect(await namesFor('ﾊﾞ')).toEqual(['バンド']);
