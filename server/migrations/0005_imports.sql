@@ -42,7 +42,7 @@ create table deezer_albums (
   title_key text not null,
   release_date date not null,
   seen_complete boolean not null,
-  -- Null while some tracks are not listed.
+  -- Null while any track's duration is unknown.
   duration_sec integer,
   genres text[] not null,
   withdrawn boolean not null default false

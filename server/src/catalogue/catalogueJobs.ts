@@ -15,7 +15,8 @@ const SCHEDULE = [
   {identifier: 'sweepForEurope', task: 'sweepArtists', match: '5 0 * * 5'},
   {identifier: 'sweepForAmerica', task: 'sweepArtists', match: '5 6 * * 5'},
   {identifier: 'sweepForLateAlbums', task: 'sweepArtists', match: '0 12 * * 1'},
-  {task: 'recheckNewAlbums', match: '1 0 * * *'},
+  // Tracks unlock at midnight in the server's country: by 08:00 in the Americas.
+  {task: 'recheckNewAlbums', match: '1 0,8 * * *'},
   {task: 'refreshTastes', match: '0 14 * * *'},
 ];
 

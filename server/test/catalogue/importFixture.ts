@@ -35,7 +35,7 @@ export const createMemberLinks = (...bandIds) =>
 /** Starts the real API against stand-ins that serve `catalogue`. No worker runs before `startWorker` or `drainQueue`. */
 export async function startImportFixture(
   catalogue,
-  {faults = [], settings = {}, now = START_TIME, limitScale = undefined} = {},
+  {faults = [], settings = {}, limitScale = undefined} = {},
 ) {
   const outside = stopAfterTest(
     await startOutsideServices({
@@ -47,7 +47,7 @@ export async function startImportFixture(
   faults.forEach(fault => outside.faults.add(fault));
   const server = stopAfterTest(
     await startTestServer({
-      now,
+      now: START_TIME,
       settings: {
         DEEZER_URL: outside.deezerUrl,
         MUSICBRAINZ_URL: outside.musicBrainzUrl,

@@ -1,8 +1,9 @@
 import type {CalendarDate} from '@tapedrop/contract';
 import {groupBy, orderBy, sortBy} from 'es-toolkit';
+import type {Queryable} from '../../database/pool';
 import {oldestDateWanted} from '../importDates';
 import type {StepResult} from '../queue/runStep';
-import {BATCH_DELAY, step, type Step} from '../queue/stepKinds';
+import {BATCH_DELAY, DEEPENING, step, type Step} from '../queue/stepKinds';
 import {isOneAct, rejectionOf} from '../rules/albumFilter';
 import {earliest, recordsAmong, titleKey} from '../rules/sameRecord';
 import type {ImportContext} from '../services/connectServices';
@@ -11,8 +12,12 @@ import {withOldDates} from '../store/oldAlbums';
 import type {AlbumCopy, ListedAlbum} from '../types';
 
 const MAX_COPIES = 6;
+/** Per artist. A composer or a label account has hundreds of recent titles, at one request each. */
+const MAX_TITLES = 25;
+/** Per artist. `building` does not wait for older titles. */
+const AWAITED_TITLES = 5;
 /** A deck takes one album per artist, so other artists come before an artist's second. */
-const PRIORITY_PER_ALBUM = 20;
+const PRIORITY_PER_ALBUM = 40;
 
 type CopyListing = Pick<ListedAlbum, 'id' | 'releaseDate'>;
 
@@ -40,27 +45,48 @@ function recentTitles(listed: ListedAlbum[], since: CalendarDate) {
   return orderBy(titles, [copies => dateOf(copies.at(-1))], ['desc']);
 }
 
-/** Reads an artist's list of releases, and leads to each that may be a recent album. */
+/** The artist's stored albums that have left `listedAlbums`, or returned to it, since they were last read. */
+async function findOutdatedAlbums(
+  db: Queryable,
+  artistId: number,
+  listedAlbums: ListedAlbum[],
+) {
+  const {rows} = await db.query<
+    Omit<ListedAlbum, 'releaseDate'> & {withdrawn: boolean; isListed: boolean}
+  >(
+    `select id, title, record_type as "recordType", withdrawn, copy_id = any($2) as "isListed"
+     from albums join deezer_albums on album_id = id where artist_id = $1`,
+    [artistId, listedAlbums.map(album => album.id)],
+  );
+  return rows.filter(album => {
+    const wasListed = !album.withdrawn && rejectionOf(album) === null;
+    return wasListed !== album.isListed;
+  });
+}
+
+/** Reads the releases of `artistId`, and returns an `album` step for each recent title that passes the filter. */
 export async function listAlbums(
   {db, deezer, now}: ImportContext,
   artistId: number,
 ): Promise<StepResult> {
-  const since = oldestDateWanted(now());
+  const minDate = oldestDateWanted(now());
   const releases = await deezer.albumsOf(artistId);
   const albums = releases.filter(release => rejectionOf(release) === null);
-  const listed = await withOldDates(db, albums, since);
-  const {rows: goneOrBack} = await db.query<{id: number}>(
-    `select id from albums join deezer_albums on album_id = id
-     where artist_id = $1 and (hidden_reason is null or withdrawn)
-       and withdrawn = (copy_id = any($2))`,
-    [artistId, listed.map(album => album.id)],
-  );
+  const listedAlbums = await withOldDates(db, albums, minDate);
+  const albumSteps = recentTitles(listedAlbums, minDate)
+    .slice(0, MAX_TITLES)
+    .map((copies, index) =>
+      step(
+        'album',
+        nameCopies(copies),
+        index * PRIORITY_PER_ALBUM + (index < AWAITED_TITLES ? 0 : DEEPENING),
+      ),
+    );
+  const outdatedAlbums = await findOutdatedAlbums(db, artistId, listedAlbums);
   return {
     followUps: [
-      ...recentTitles(listed, since).map((copies, index) =>
-        step('album', nameCopies(copies), index * PRIORITY_PER_ALBUM),
-      ),
-      ...goneOrBack.map(({id}) => step('recheck', id, PRIORITY_PER_ALBUM)),
+      ...albumSteps,
+      ...outdatedAlbums.map(({id}) => step('recheck', id, PRIORITY_PER_ALBUM)),
     ],
   };
 }
@@ -87,7 +113,7 @@ export async function importAlbum(
     followUps.push(
       step('vet', await saveRecord(context, record), BATCH_DELAY),
       step('identify', record.artist.id, 3 * BATCH_DELAY),
-      step('artist', record.artist.id, 2 * PRIORITY_PER_ALBUM),
+      step('artist', record.artist.id, PRIORITY_PER_ALBUM),
     );
   }
   return {followUps};

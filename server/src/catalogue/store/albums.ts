@@ -80,8 +80,14 @@ const saveAlbumRow = (
     ],
   );
 
-/** Once an album has been seen complete, its date can only move back. */
-const saveDeezerFacts = (tx: PoolClient, id: number, record: DeezerRecord) =>
+/** Null if a track is missing from the list or has no duration, as a locked one may. */
+const getDurationSec = ({tracks, trackCount}: DeezerRecord) =>
+  tracks.filter(track => track.durationSec > 0).length < trackCount
+    ? null
+    : sumBy(tracks, track => track.durationSec);
+
+/** Once `seen_complete` is true, `release_date` can only decrease. */
+const saveDeezerAlbumRow = (tx: PoolClient, id: number, record: DeezerRecord) =>
   tx.query(
     `insert into deezer_albums as old
        (album_id, copy_id, title_key, duration_sec, genres, release_date, seen_complete)
@@ -94,9 +100,7 @@ const saveDeezerFacts = (tx: PoolClient, id: number, record: DeezerRecord) =>
       id,
       record.id,
       titleKey(record.title),
-      record.tracks.length < record.trackCount
-        ? null
-        : sumBy(record.tracks, track => track.durationSec),
+      getDurationSec(record),
       record.genres,
       record.releaseDate,
       record.availableTrackCount === record.trackCount,
@@ -112,7 +116,7 @@ export async function saveRecord(
   return changeEvidence(context, record.artist.id, async tx => {
     const id = (await findAlbum(tx, record)) ?? record.id;
     await saveAlbumRow(tx, id, record, context.now());
-    await saveDeezerFacts(tx, id, record);
+    await saveDeezerAlbumRow(tx, id, record);
     await saveTracks(tx, id, record.tracks);
     await tx.query(
       `insert into album_aliases (id, album_id)
