@@ -4,6 +4,7 @@ import {AndroidConfig, XML} from 'expo/config-plugins';
 import {listLinkedPackages} from './linking';
 import {
   assertEmpty,
+  checkNodeModulesPaths,
   getPackageDirectory,
   listFilesRecursively,
   ROOT_DIRECTORY,
@@ -67,6 +68,11 @@ async function checkResources(): Promise<void> {
 }
 
 export async function checkAndroidProject(): Promise<string> {
+  checkNodeModulesPaths([
+    'android/settings.gradle',
+    'android/build.gradle',
+    'android/app/build.gradle',
+  ]);
   await checkResources();
   await checkPermissions();
   return 'all resources resolve, no library adds a permission';

@@ -2,7 +2,12 @@ import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import {dirname, join} from 'node:path';
 import plist from '@expo/plist';
 import {IOSConfig, XML} from 'expo/config-plugins';
-import {assertEmpty, listFilesRecursively, ROOT_DIRECTORY} from './support';
+import {
+  assertEmpty,
+  checkNodeModulesPaths,
+  listFilesRecursively,
+  ROOT_DIRECTORY,
+} from './support';
 
 const IOS_DIRECTORY = join(ROOT_DIRECTORY, 'ios');
 const APP_DIRECTORY = join(IOS_DIRECTORY, 'Tapedrop');
@@ -62,6 +67,10 @@ export async function checkIosProject(): Promise<string> {
     referencedFiles.filter(file => !existsSync(file)),
     'Referenced files that do not exist',
   );
+  checkNodeModulesPaths([
+    'ios/Podfile',
+    'ios/Tapedrop.xcodeproj/project.pbxproj',
+  ]);
   checkFonts();
   return 'all referenced files exist, all fonts are registered';
 }

@@ -1,5 +1,5 @@
 import {execFileSync} from 'node:child_process';
-import {readdirSync, statSync} from 'node:fs';
+import {existsSync, readdirSync, readFileSync, statSync} from 'node:fs';
 import {join} from 'node:path';
 
 export type Platform = 'android' | 'ios';
@@ -41,4 +41,15 @@ export function assertEmpty(violations: string[], message: string): void {
   if (violations.length > 0) {
     throw new Error(`${message}: ${[...new Set(violations)].join(', ')}`);
   }
+}
+
+/** The build files use fixed paths, which break if npm stops hoisting a package. */
+export function checkNodeModulesPaths(buildFiles: string[]): void {
+  const referencedPaths = buildFiles
+    .map(file => readFileSync(join(ROOT_DIRECTORY, file), 'utf8'))
+    .flatMap(source => source.match(/node_modules\/[\w@./-]+/g) ?? []);
+  assertEmpty(
+    referencedPaths.filter(path => !existsSync(join(ROOT_DIRECTORY, path))),
+    'Referenced paths that do not exist',
+  );
 }
