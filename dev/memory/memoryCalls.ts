@@ -78,11 +78,13 @@ export function createMemoryCalls(
     }
   }
 
-  async function receive(batch: Edit[]): Promise<Verdict> {
-    const unseen = batch.filter(edit => !edits.some(({id}) => id === edit.id));
-    unseen.forEach(apply);
-    edits.push(...unseen);
-    data.profile = {...data.profile, revision: revision() + 1};
+  async function applyEdits(batch: Edit[]): Promise<Verdict> {
+    const newEdits = batch.filter(
+      edit => !edits.some(({id}) => id === edit.id),
+    );
+    newEdits.forEach(apply);
+    edits.push(...newEdits);
+    data.profile = {...data.profile, revision: revision() + newEdits.length};
     return {revision: revision(), refused: []};
   }
 
@@ -155,11 +157,11 @@ export function createMemoryCalls(
       distance: data.profile.distance,
       revision: revision(),
     }),
-    sendSwipes: receive,
+    sendSwipes: applyEdits,
 
     getShelf: async () => ({items: data.shelf, revision: revision()}),
-    sendShelfEdits: receive,
-    sendRemovals: receive,
+    sendShelfEdits: applyEdits,
+    sendRemovals: applyEdits,
 
     getDrop,
     rebuildDrop: getDrop,

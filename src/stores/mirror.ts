@@ -48,26 +48,27 @@ export function createMirror<Snapshot extends {revision: number}>(
   let snapshot: Snapshot | null = null;
   let view: Snapshot | null = null;
   let newestRevision = 0;
-  let running: Promise<void> | null = null;
-  let wanted = false;
+  let refreshLoop: Promise<void> | null = null;
+  let isRefreshRequested = false;
   let failure: FailureReason | null = null;
   let failedAttempts = 0;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let refreshTimer: ReturnType<typeof setTimeout> | undefined;
   let closed = false;
 
-  const publish = () => onChange(view, {refreshing: running !== null, failure});
+  const publishView = () =>
+    onChange(view, {refreshing: refreshLoop !== null, failure});
 
-  function show(next: Snapshot | null) {
+  function setSnapshot(next: Snapshot | null) {
     snapshot = next;
     view = next && outbox.pending().reduce(apply, next);
-    publish();
+    publishView();
   }
 
-  function keep(next: Snapshot) {
+  function saveSnapshot(next: Snapshot) {
     if (next !== snapshot) {
       void slot.save(next);
     }
-    show(next);
+    setSnapshot(next);
   }
 
   function receive(next: Snapshot) {
@@ -76,29 +77,29 @@ export function createMirror<Snapshot extends {revision: number}>(
       return;
     }
     newestRevision = next.revision;
-    const accepted = reconcile(next, view);
-    if (accepted) {
-      keep(accepted);
+    const reconciled = reconcile(next, view);
+    if (reconciled) {
+      saveSnapshot(reconciled);
     }
   }
 
   function refreshAfter(delayMs: number) {
     if (!closed) {
-      timer = setTimeout(
+      refreshTimer = setTimeout(
         () => canSync(conditions.getState()) && refresh(),
         delayMs,
       );
     }
   }
 
-  async function fetchWhileWanted() {
+  async function runRefreshLoop() {
     try {
-      while (wanted && !closed) {
-        wanted = false;
-        const askedAt = newestRevision;
+      while (isRefreshRequested && !closed) {
+        isRefreshRequested = false;
+        const revisionAtRequest = newestRevision;
         const next = await fetch();
-        // Nothing overtook this reply, so it stands even if the server was restored from a backup.
-        if (askedAt === newestRevision) {
+        // With no newer revision seen during the request, a lower one means a restored server backup.
+        if (revisionAtRequest === newestRevision) {
           newestRevision = next.revision;
         }
         receive(next);
@@ -112,35 +113,41 @@ export function createMirror<Snapshot extends {revision: number}>(
       failure = reasonOf(error);
       refreshAfter(retryDelayMs(++failedAttempts));
     }
-    running = null;
-    publish();
+    refreshLoop = null;
+    publishView();
   }
 
   function refresh() {
-    clearTimeout(timer);
-    wanted = true;
-    running ??= Promise.resolve().then(fetchWhileWanted);
-    publish();
-    return running;
+    clearTimeout(refreshTimer);
+    isRefreshRequested = true;
+    refreshLoop ??= Promise.resolve().then(runRefreshLoop);
+    publishView();
+    return refreshLoop;
   }
 
   outbox.watch(event => {
     if (event.type === 'added') {
       view = view && apply(view, event.change);
-      publish();
+      publishView();
     } else if (event.type === 'settled') {
+      // Each accepted change adds 1 to the revision, so a larger step includes another phone's.
+      if (event.revision > newestRevision + event.accepted.length) {
+        void refresh();
+      }
       newestRevision = Math.max(newestRevision, event.revision);
       if (snapshot) {
         const isAhead = snapshot.revision > event.revision;
-        keep(isAhead ? snapshot : event.accepted.reduce(apply, snapshot));
+        saveSnapshot(
+          isAhead ? snapshot : event.accepted.reduce(apply, snapshot),
+        );
       }
     }
   });
   onSync(refresh);
   onClose(() => {
     closed = true;
-    clearTimeout(timer);
+    clearTimeout(refreshTimer);
   });
 
-  return {loadCache: () => slot.load().then(show), refresh, receive};
+  return {loadCache: () => slot.load().then(setSnapshot), refresh, receive};
 }
