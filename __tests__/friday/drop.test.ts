@@ -23,7 +23,7 @@ const openFriday = (...drops) => startOnTab('Friday', {drops});
 const card = name => screen.getByRole('button', {name});
 
 test('acceptance check 3: connected artists', async () => {
-  const member = {
+  const memberReason = {
     kind: 'connection',
     artist: ARTISTS[0],
     relation: 'member',
@@ -31,13 +31,16 @@ test('acceptance check 3: connected artists', async () => {
     ended: false,
     through: null,
   };
-  const solo = dropped(41, {artistName: 'Ada Marlow'});
+  const soloEntry = dropped(41, {artistName: 'Ada Marlow'});
   await openFriday(
-    dropOf([{...solo, via: 'Glass Harbour', reasons: [member]}, dropped(42)]),
+    dropOf([
+      {...soloEntry, via: 'Glass Harbour', reasons: [memberReason]},
+      dropped(42),
+    ]),
   );
 
   expect(card('Album 41')).toHaveTextContent(
-    /Ada Marlow · 8 Jan.*via Glass Harbour/,
+    /Ada Marlow.*8 Jan.*via Glass Harbour/,
   );
   expect(card('Album 42')).not.toHaveTextContent(/via/);
   await tap('Why Album 41?');

@@ -80,6 +80,15 @@ describe('a tap', () => {
     expect(screen.getByText('15 Jan · 1 new album')).toBeOnTheScreen();
   });
 
+  test('closes a sheet that would cover Friday', async () => {
+    const {phone} = await startOnTab('Deck', {drops});
+    await tap('Why Album 1?');
+    await triggerEvent(phone.tapNotification);
+    expect(
+      screen.queryByText('Why this tape?', {includeHiddenElements: true}),
+    ).toBeNull();
+  });
+
   test('opens Friday from a cold start', async () => {
     const world = createWorld({drops});
     world.phone.launchedByNotification = true;

@@ -56,6 +56,13 @@ test('acceptance check 1: onboarding minimum', async () => {
   expect(key('Done')).toBeDisabled();
 });
 
+test('Back on the first step signs out', async () => {
+  const {phone} = await renderApp(createWorld({profile: NEW_PROFILE}));
+  await tap('Back');
+  expect(screen.getByText('Sign in with e-mail')).toBeOnTheScreen();
+  expect(phone.session).toBeNull();
+});
+
 test('an unanswered permission question does not block the way Home', async () => {
   const {phone} = await renderApp(createWorld({profile: AT_ARTISTS}));
   const ask = jest

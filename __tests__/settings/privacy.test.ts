@@ -14,6 +14,13 @@ async function swipe(count) {
   await openTab('Settings');
 }
 
+test('acceptance check 12: analytics off', async () => {
+  const {server} = await startOnTab('Deck');
+  await swipe(5);
+  expect(server.edits).toHaveLength(5);
+  expect(server.analyticsEvents).toEqual([]);
+});
+
 test('five swipes give five events with consent, and none once it is turned off', async () => {
   const world = await startOnTab('Settings');
   const {server} = world;

@@ -58,6 +58,14 @@ test('edits made offline show at once, outlast a restart and sync later', async 
   ]);
 });
 
+test('the menu closes on "Open in", so it cannot cover the error message', async () => {
+  const {phone} = await openShelf();
+  phone.schemes = [];
+  await choose('Album 41', 'Open in Spotify');
+  expect(screen.getByText(/would open that link/)).toBeOnTheScreen();
+  expect(screen.queryByText('On your shelf')).toBeNull();
+});
+
 test('swipes leave the grid alone until it is in view again', async () => {
   await openShelf([41]);
   await openTab('Deck');

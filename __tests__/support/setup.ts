@@ -10,4 +10,7 @@ jest.mock(
 
 require('react-native-reanimated').setUpTests();
 
+// Hermes does not implement this constructor, so i18next must work without it.
+delete Intl.PluralRules;
+
 beforeEach(() => jest.useFakeTimers());

@@ -34,6 +34,16 @@
           transform: translateZ(0);
         }
       }
+      /* Match a phone, which has no image dragging or focus ring and composites a moving view as a layer. */
+      img {
+        pointer-events: none;
+      }
+      input {
+        outline: none;
+      }
+      [data-testid$='-card'] {
+        will-change: transform;
+      }
       .notification {
         position: fixed;
         inset: 8px 8px auto;

@@ -9,7 +9,11 @@ interface BadgeProps {
 
 const Badge = ({text, fill}: BadgeProps) => (
   <View style={[styles.badge, {backgroundColor: colors[fill]}]}>
-    <Label variant="caption" color="ink" numberOfLines={1}>
+    <Label
+      variant="caption"
+      color="ink"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.3}>
       {text}
     </Label>
   </View>

@@ -1,5 +1,5 @@
 import {Image} from 'expo-image';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useConditions} from '../stores/hooks';
 import {colors} from '../theme';
@@ -7,27 +7,29 @@ import BlankTape from './BlankTape';
 
 interface CoverProps {
   url: string | null;
-  /** Gives it its size. */
+  /** Must set the size. */
   style?: StyleProp<ViewStyle>;
 }
 
-/** An album's artwork. Decoration only: the title stands beside it. */
+/** An album's artwork, or a placeholder if `url` is null or fails to load. Screen readers skip it. */
 const Cover = ({url, style}: CoverProps) => {
   const online = useConditions(conditions => conditions.online);
-  // A cover that failed offline is tried again on reconnect.
-  const attempt = `${online} ${url}`;
-  const [failedAttempt, setFailedAttempt] = useState<string>();
+  const [failedUrl, setFailedUrl] = useState<string | null>(null);
+  // Retries `failedUrl` on reconnect.
+  useEffect(() => {
+    if (online) {
+      setFailedUrl(null);
+    }
+  }, [online]);
 
   return (
     <View aria-hidden style={[styles.cover, style]}>
-      {url && attempt !== failedAttempt ? (
+      {url && url !== failedUrl ? (
         <Image
           source={url}
           recyclingKey={url}
           cachePolicy="memory-disk"
-          accessibilityLabel=""
-          draggable={false}
-          onError={() => setFailedAttempt(attempt)}
+          onError={() => setFailedUrl(url)}
           style={StyleSheet.absoluteFill}
         />
       ) : (

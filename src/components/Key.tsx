@@ -1,5 +1,4 @@
 import {
-  ActivityIndicator,
   Pressable,
   StyleSheet,
   View,
@@ -9,6 +8,7 @@ import {
 import {colors, DISABLED_OPACITY, radius, space, type Color} from '../theme';
 import Icon, {type IconName} from './Icon';
 import Label from './Label';
+import Spinner from './Spinner';
 
 const TRAVEL = 4;
 
@@ -62,7 +62,7 @@ const Key = ({
               (pressed || busy) && styles.sunk,
             ]}>
             {busy ? (
-              <ActivityIndicator aria-hidden color={colors[text]} />
+              <Spinner color={text} />
             ) : (
               icon && <Icon name={icon} color={text} />
             )}

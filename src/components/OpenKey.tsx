@@ -6,19 +6,24 @@ import Key from './Key';
 
 interface OpenKeyProps {
   album: Album;
+  /** Called before the link opens. */
+  onPress?(): void;
   style?: StyleProp<ViewStyle>;
 }
 
-/** Hands the album to the listener's streaming service. */
-const OpenKey = ({album, style}: OpenKeyProps) => {
+/** Opens `album` in the listener's streaming service. */
+const OpenKey = ({album, onPress, style}: OpenKeyProps) => {
   const {t} = useTranslation();
   const {service} = useKnownProfile();
-  const open = useHandOff(handOff => handOff.open);
+  const openInService = useHandOff(handOff => handOff.open);
   return (
     service && (
       <Key
         label={t('common.openIn', {service: t(`common.services.${service}`)})}
-        onPress={() => open(service, album, Platform.OS)}
+        onPress={() => {
+          onPress?.();
+          void openInService(service, album, Platform.OS);
+        }}
         style={style}
       />
     )

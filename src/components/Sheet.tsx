@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
@@ -88,26 +89,36 @@ const Paper = ({
   );
 };
 
-/** A sheet of paper that slides up over the screen. */
-const Sheet = (props: SheetProps) => (
-  <Modal
-    transparent
-    statusBarTranslucent
-    navigationBarTranslucent
-    animationType="fade"
-    visible={props.visible}
-    onRequestClose={props.onClose}>
-    <View style={styles.scrim}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={props.onClose}
-        style={StyleSheet.absoluteFill}
-      />
-      <Paper {...props} />
-    </View>
-  </Modal>
-);
+/** A modal bottom sheet. */
+const Sheet = (props: SheetProps) => {
+  const {visible, onClose} = props;
+  const navigation = useNavigation();
+  // A Modal covers every screen, so it would hide the one that a notification opens.
+  useEffect(
+    () => navigation.addListener('blur', onClose),
+    [navigation, onClose],
+  );
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      visible={visible}
+      onRequestClose={onClose}>
+      <View style={styles.scrim}>
+        <Pressable
+          aria-hidden
+          focusable={false}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <Paper {...props} />
+      </View>
+    </Modal>
+  );
+};
 
 const styles = StyleSheet.create({
   scrim: {flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim},

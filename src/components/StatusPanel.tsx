@@ -1,25 +1,24 @@
-import {
-  ActivityIndicator,
-  ScrollView,
-  StyleSheet,
-  type ScrollViewProps,
-} from 'react-native';
-import {colors, space} from '../theme';
+import type {ReactNode} from 'react';
+import {ScrollView, StyleSheet, type ScrollViewProps} from 'react-native';
+import {space} from '../theme';
 import Icon, {type IconName} from './Icon';
 import Key from './Key';
 import Label from './Label';
+import Spinner from './Spinner';
 
 interface StatusPanelProps extends Pick<ScrollViewProps, 'refreshControl'> {
-  /** Without an icon, a spinner turns. */
+  /** With neither `icon` nor `illustration`, the panel shows a spinner. */
   icon?: IconName;
+  illustration?: ReactNode;
   title: string;
   hint?: string;
   action?: {label: string; onPress(): void; busy?: boolean};
 }
 
-/** What a screen shows while it is loading, empty or stuck. */
+/** A screen's loading, empty or error state. */
 const StatusPanel = ({
   icon,
+  illustration,
   title,
   hint,
   action,
@@ -29,11 +28,9 @@ const StatusPanel = ({
     keyboardShouldPersistTaps="handled"
     refreshControl={refreshControl}
     contentContainerStyle={styles.panel}>
-    {icon ? (
-      <Icon name={icon} size={56} color="muted" />
-    ) : (
-      <ActivityIndicator aria-hidden size="large" color={colors.displayLight} />
-    )}
+    {illustration}
+    {icon && <Icon name={icon} size={56} color="muted" />}
+    {!illustration && !icon && <Spinner size="large" />}
     <Label variant="title" style={styles.centred}>
       {title}
     </Label>
@@ -52,7 +49,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    padding: space.xl,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.lg,
   },
   centred: {textAlign: 'center'},
   action: {minWidth: 180, marginTop: space.md},

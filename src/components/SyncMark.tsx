@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
 import {useConditions} from '../stores/hooks';
 import type {Freshness} from '../stores/mirror';
-import {colors} from '../theme';
 import Icon from './Icon';
 import Label from './Label';
+import Spinner from './Spinner';
 
 interface SyncMarkProps {
   source: Freshness;
@@ -12,18 +11,13 @@ interface SyncMarkProps {
   building?: boolean;
 }
 
-/** Says, beside a page's title, that what is on show may not be the newest. */
+/** A header indicator for data that may be stale: refreshing, offline or failed. */
 const SyncMark = ({source, building}: SyncMarkProps) => {
   const {t} = useTranslation();
   const online = useConditions(conditions => conditions.online);
 
   if (online && (source.refreshing || (building && !source.failure))) {
-    return (
-      <ActivityIndicator
-        aria-label={t('common.updating')}
-        color={colors.displayLight}
-      />
-    );
+    return <Spinner label={t('common.updating')} />;
   }
   if (online && !source.failure) {
     return null;

@@ -72,8 +72,6 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     fontFamily: fonts.regular,
     fontSize: 17,
     color: colors.paper,

@@ -1,5 +1,4 @@
 import type {Album, Reason} from '@tapedrop/contract';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {wordReason} from '../i18n/wordReason';
@@ -7,6 +6,7 @@ import {colors, space} from '../theme';
 import Icon, {type IconName} from './Icon';
 import Label from './Label';
 import Sheet from './Sheet';
+import {useLastPresent} from './useLastPresent';
 
 const ICONS: Record<Reason['kind'], IconName> = {
   followed: 'account-heart',
@@ -32,16 +32,13 @@ interface WhySheetProps {
 
 const WhySheet = ({subject, onClose}: WhySheetProps) => {
   const {t} = useTranslation();
-  // The last subject stays on the paper while it slides away.
-  const [shown, setShown] = useState(subject);
-  if (subject && subject !== shown) {
-    setShown(subject);
-  }
-  if (!shown) {
+  // The previous `subject` stays rendered during the close animation.
+  const displayedSubject = useLastPresent(subject);
+  if (!displayedSubject) {
     return null;
   }
 
-  const {title, artistName, coverUrl} = shown.album;
+  const {title, artistName, coverUrl} = displayedSubject.album;
   return (
     <Sheet
       visible={subject !== null}
@@ -49,20 +46,20 @@ const WhySheet = ({subject, onClose}: WhySheetProps) => {
       title={t('why.title')}
       subtitle={t('why.subject', {title, artistName})}
       coverUrl={coverUrl}>
-      {shown.reasons.map((reason, index) => {
-        const words = wordReason(t, reason);
+      {displayedSubject.reasons.map((reason, index) => {
+        const reasonText = wordReason(t, reason);
         return (
           <View
             key={index}
             accessible
-            style={[styles.reason, index > 0 && styles.ruled]}>
+            style={[styles.reason, index > 0 && styles.divider]}>
             <Icon name={ICONS[reason.kind]} size={26} color="ink" />
-            <View style={styles.words}>
+            <View style={styles.text}>
               <Label variant="title" color="ink">
-                {words.title}
+                {reasonText.title}
               </Label>
               <Label variant="detail" color="fadedInk">
-                {words.detail}
+                {reasonText.detail}
               </Label>
             </View>
           </View>
@@ -79,8 +76,8 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.md,
   },
-  ruled: {borderTopWidth: 1, borderTopColor: colors.paperRule},
-  words: {flex: 1},
+  divider: {borderTopWidth: 1, borderTopColor: colors.paperRule},
+  text: {flex: 1},
 });
 
 export default WhySheet;

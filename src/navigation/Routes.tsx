@@ -126,9 +126,7 @@ const Routes = () => {
   const restored = useSession(session => session.restored);
   const signedIn = useSession(session => session.listener !== null);
   return (
-    <NavigationContainer
-      theme={navigationTheme}
-      documentTitle={{enabled: false}}>
+    <NavigationContainer theme={navigationTheme}>
       <StatusBar barStyle="light-content" />
       {restored && (signedIn ? <ListenerRoutes /> : <GuestRoutes />)}
     </NavigationContainer>

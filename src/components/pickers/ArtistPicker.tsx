@@ -1,12 +1,13 @@
 import {MAX_QUERY_LENGTH, type Artist} from '@tapedrop/contract';
 import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {useFollows, useSearch} from '../../stores/hooks';
 import {isSearching} from '../../stores/searchStore';
-import {colors, space} from '../../theme';
+import {space} from '../../theme';
 import IconButton from '../IconButton';
 import PendingPanel from '../PendingPanel';
+import Spinner from '../Spinner';
 import StatusPanel from '../StatusPanel';
 import TextField from '../TextField';
 import MatchRow from './MatchRow';
@@ -22,7 +23,7 @@ const Matches = ({picked, onPick}: MatchesProps) => {
   const search = useSearch(state => state);
   const saving = useFollows(follows => follows.saving);
 
-  async function pick(artist: Artist) {
+  async function pickArtist(artist: Artist) {
     if (await onPick(artist)) {
       search.end(search.text);
     }
@@ -44,12 +45,13 @@ const Matches = ({picked, onPick}: MatchesProps) => {
     <FlatList
       data={search.matches}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       renderItem={({item}) => (
         <MatchRow
           artist={item}
           added={picked.some(({id}) => id === item.id)}
           saving={saving.includes(item.id)}
-          onPress={() => pick(item)}
+          onPress={() => pickArtist(item)}
         />
       )}
     />
@@ -64,8 +66,8 @@ interface ArtistPickerProps extends MatchesProps {
 const ArtistPicker = ({children, ...props}: ArtistPickerProps) => {
   const {t} = useTranslation();
   const search = useSearch(state => state);
-  const {text, refreshing, type} = search;
-  useEffect(() => () => type(''), [type]);
+  const {text, refreshing, type: setSearchText} = search;
+  useEffect(() => () => setSearchText(''), [setSearchText]);
 
   return (
     <>
@@ -74,21 +76,19 @@ const ArtistPicker = ({children, ...props}: ArtistPickerProps) => {
           label={t('taste.artists.search')}
           placeholder={t('taste.artists.placeholder')}
           value={text}
-          onChangeText={type}
+          onChangeText={setSearchText}
           maxLength={MAX_QUERY_LENGTH}
           enterKeyHint="search"
           accessory={
             text !== '' && (
               <>
-                {refreshing && (
-                  <ActivityIndicator aria-hidden color={colors.displayLight} />
-                )}
+                {refreshing && <Spinner />}
                 <IconButton
                   icon="close-circle"
                   iconSize={20}
                   color="muted"
                   label={t('taste.artists.clear')}
-                  onPress={() => type('')}
+                  onPress={() => setSearchText('')}
                 />
               </>
             )

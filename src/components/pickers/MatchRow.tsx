@@ -1,10 +1,11 @@
 import type {ArtistMatch} from '@tapedrop/contract';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {colors, space} from '../../theme';
+import {StyleSheet, View} from 'react-native';
+import {space} from '../../theme';
 import Cover from '../Cover';
 import Icon from '../Icon';
 import Label from '../Label';
+import Spinner from '../Spinner';
 import Tappable from '../Tappable';
 
 const GENRES_SHOWN = 2;
@@ -19,8 +20,8 @@ interface MatchRowProps {
 
 const MatchRow = ({artist, added, saving, onPress}: MatchRowProps) => {
   const {t} = useTranslation();
-  // These tell namesakes apart.
-  const facts = [
+  // These distinguish artists with the same name.
+  const details = [
     artist.disambiguation,
     artist.genres.slice(0, GENRES_SHOWN).join(', '),
     t('taste.artists.fans', {count: artist.fans}),
@@ -28,20 +29,22 @@ const MatchRow = ({artist, added, saving, onPress}: MatchRowProps) => {
 
   return (
     <Tappable
-      aria-label={[artist.name, ...facts].join(', ')}
+      aria-label={[artist.name, ...details].join(', ')}
       aria-selected={added}
       disabled={saving}
       onPress={onPress}
       style={styles.row}>
       <Cover url={artist.pictureUrl} style={styles.picture} />
-      <View style={styles.words}>
+      <View style={styles.text}>
         <Label variant="title">{artist.name}</Label>
-        <Label variant="detail" color="muted">
-          {facts.join(' · ')}
-        </Label>
+        {details.map((detail, index) => (
+          <Label key={index} variant="detail" color="muted">
+            {detail}
+          </Label>
+        ))}
       </View>
       {saving ? (
-        <ActivityIndicator color={colors.displayLight} />
+        <Spinner />
       ) : (
         <Icon
           name={added ? 'check-circle' : 'plus-circle-outline'}
@@ -61,7 +64,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   picture: {width: PICTURE, height: PICTURE, borderRadius: PICTURE / 2},
-  words: {flex: 1},
+  text: {flex: 1},
 });
 
 export default MatchRow;

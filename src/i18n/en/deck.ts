@@ -36,21 +36,29 @@ export default {
   },
   empty: {
     building: {
+      tapeLabel: 'recording...',
       title: 'Building your deck',
       hint: 'Finding albums near your artists and genres. The first tapes appear here by themselves.',
     },
     refilling: {
+      tapeLabel: 'turning over...',
       title: 'Loading more tapes',
       hint: 'They appear here by themselves.',
     },
     offline: {
+      tapeLabel: 'off the air',
       title: "You're offline",
       hint: 'Your swipes are saved on this phone. More tapes arrive when you reconnect.',
     },
-    failed: {title: "Couldn't load the deck"},
+    failed: {
+      tapeLabel: 'tape jam',
+      title: "Couldn't load the deck",
+      action: 'Try again',
+    },
     exhausted: {
+      tapeLabel: 'end of side B',
       title: 'Deck is out of tapes',
-      hint: 'No more recent albums match your taste. Add artists or genres in Settings to get more.',
+      hint: 'Add artists or genres in Settings to get more.',
       action: 'Refresh',
     },
   },

@@ -13,7 +13,6 @@ export default {
   history: 'Your Fridays',
   historyHint: 'Lists earlier drops',
   refresh: 'Refresh',
-  byline: '{{artistName}} · {{date}}',
   via: 'via {{name}}',
   late_one: '{{count}} late album added to {{date}}',
   late_other: '{{count}} late albums added to {{date}}',

@@ -4,7 +4,7 @@ export default {
   name: 'Tapedrop',
   tapeLabel: 'new albums, side A',
   pitch:
-    'Whole albums, picked by your taste. New ones every Friday.\nNo ads, no singles.',
+    'Whole albums, picked by your taste.\nNew ones every Friday.\nNo ads, no singles.',
   signIn: 'Sign in with e-mail',
   email: {
     title: 'Sign in',

@@ -1,17 +1,20 @@
 import type {Album} from '@tapedrop/contract';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import Badge from '../../components/Badge';
 import Cover from '../../components/Cover';
 import Label from '../../components/Label';
 import Stripes from '../../components/Stripes';
 import {wordDate} from '../../i18n/wordDate';
 import {colors, radius, space} from '../../theme';
+import {getTitleStyle} from '../../theme/getTitleStyle';
 import Disc from './Disc';
 
-/** The album's paper card: its sleeve with the disc half out, and what is written below. */
+/** The header of the Album screen: cover, title, artist and release details. */
 const Inlay = ({album}: {album: Album}) => {
   const {t} = useTranslation();
+  const titleWidth = useSafeAreaFrame().width - 2 * (space.lg + space.md);
   return (
     <View style={styles.inlay}>
       <View>
@@ -26,7 +29,8 @@ const Inlay = ({album}: {album: Album}) => {
           role="heading"
           variant="marker"
           color="ink"
-          maxFontSizeMultiplier={1.3}>
+          maxFontSizeMultiplier={1.3}
+          style={getTitleStyle(album.title, titleWidth)}>
           {album.title}
         </Label>
         <Label variant="title" color="ink">

@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Icon from '../../components/Icon';
 import Label from '../../components/Label';
+import Spinner from '../../components/Spinner';
 import Tappable from '../../components/Tappable';
 import type {Clip} from '../../services/PreviewLinks';
 import {isRunning, isSameClip, SILENCE} from '../../services/PreviewService';
@@ -16,12 +17,12 @@ const asMinutes = (seconds: number) =>
 const TrackRow = (clip: Clip) => {
   const {t} = useTranslation();
   const toggle = usePreview(preview => preview.toggle);
-  const playback = usePreview(now =>
-    isSameClip(now.clip, clip) ? now : SILENCE,
+  const playback = usePreview(state =>
+    isSameClip(state.clip, clip) ? state : SILENCE,
   );
   const {position, title, durationSec, previewUrl} = clip.track;
   const running = isRunning(playback);
-  const played = playback.positionSec / playback.lengthSec;
+  const progress = playback.positionSec / playback.lengthSec;
   const color = running ? 'displayLight' : 'paper';
 
   return (
@@ -33,7 +34,7 @@ const TrackRow = (clip: Clip) => {
       <Label variant="display" color="displayLight" maxFontSizeMultiplier={1.3}>
         {String(position).padStart(2, '0')}
       </Label>
-      <View style={styles.words}>
+      <View style={styles.text}>
         <Label variant="title" color={previewUrl ? color : 'muted'}>
           {title}
         </Label>
@@ -50,12 +51,12 @@ const TrackRow = (clip: Clip) => {
       )}
       <View style={[styles.playKey, !previewUrl && styles.disabled]}>
         {playback.status === 'loading' ? (
-          <ActivityIndicator color={colors.displayLight} />
+          <Spinner />
         ) : (
           <Icon name={running ? 'pause' : 'play'} size={22} color={color} />
         )}
       </View>
-      <View style={[styles.progress, {width: `${100 * played}%`}]} />
+      <View style={[styles.progress, {width: `${100 * progress}%`}]} />
     </Tappable>
   );
 };
@@ -69,7 +70,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 2,
     borderBottomColor: colors.panel,
   },
-  words: {flex: 1},
+  text: {flex: 1},
   playKey: {
     width: PLAY_KEY,
     height: PLAY_KEY,

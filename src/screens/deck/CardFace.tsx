@@ -11,44 +11,47 @@ import {colors, radius, space} from '../../theme';
 import CardNotes from './CardNotes';
 import TapeWindow from './TapeWindow';
 
-const MARGIN = 10;
+const PADDING = 10;
 
 interface CardFaceProps {
   card: Card;
   width: number;
-  /** On a short screen the reels stand beside the cover, which leaves it more height. */
-  compact: boolean;
+  /** For short screens: the cover is square, with the Why button and the reels beside it. */
+  isCompact: boolean;
   onSwipe(action: SwipeAction): void;
   onWhy(card: Card): void;
 }
 
-/** An album as a cassette's paper inlay. */
-const CardFace = ({card, width, compact, onSwipe, onWhy}: CardFaceProps) => {
+/** The content of a card, styled as a cassette's paper inlay. */
+const CardFace = ({card, width, isCompact, onSwipe, onWhy}: CardFaceProps) => {
   const {t} = useTranslation();
   const {album} = card;
   return (
-    <View style={styles.inlay}>
-      <View style={styles.front}>
-        <Cover url={album.coverUrl} style={styles.cover} />
+    <View style={styles.card}>
+      <View style={styles.artwork}>
+        <Cover
+          url={album.coverUrl}
+          style={isCompact ? styles.squareCover : styles.fullWidthCover}
+        />
         {album.isPreRelease && (
           <View style={styles.badge}>
             <Badge text={t('common.preRelease')} fill="pink" />
           </View>
         )}
-        <View style={compact ? styles.spine : styles.corner}>
+        <View style={isCompact ? styles.sidebar : styles.corner}>
           <WhyButton
             albumTitle={album.title}
             fill="ink"
             onPress={() => onWhy(card)}
           />
-          {compact && <TapeWindow albumId={album.id} upright />}
+          {isCompact && <TapeWindow albumId={album.id} isVertical />}
         </View>
       </View>
       <Stripes style={styles.stripes} />
       <CardNotes
         card={card}
-        width={width - 2 * MARGIN}
-        compact={compact}
+        width={width - 2 * PADDING}
+        isCompact={isCompact}
         onSwipe={onSwipe}
       />
     </View>
@@ -56,19 +59,33 @@ const CardFace = ({card, width, compact, onSwipe, onWhy}: CardFaceProps) => {
 };
 
 const styles = StyleSheet.create({
-  inlay: {
+  card: {
     flex: 1,
-    padding: MARGIN,
+    padding: PADDING,
     paddingBottom: space.sm,
     borderRadius: radius.md,
     backgroundColor: colors.paper,
     boxShadow: `0 2px 8px ${colors.scrim}`,
   },
-  front: {flex: 1, flexDirection: 'row', gap: space.sm},
-  cover: {flex: 1},
+  artwork: {flex: 1, flexDirection: 'row'},
+  fullWidthCover: {flex: 1},
+  squareCover: {height: '100%', maxWidth: '83%', aspectRatio: 1},
   badge: {position: 'absolute', left: space.sm, bottom: space.sm},
   corner: {position: 'absolute', top: space.sm, right: space.sm},
-  spine: {alignItems: 'center', justifyContent: 'space-between', gap: space.xs},
+  sidebar: {
+    flex: 1,
+    flexWrap: 'wrap-reverse',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+    marginVertical: 2,
+    paddingVertical: space.xs,
+    borderTopRightRadius: radius.lg,
+    borderBottomRightRadius: radius.lg,
+    backgroundColor: colors.key,
+  },
   stripes: {marginTop: space.sm},
 });
 

@@ -4,66 +4,71 @@ import {StyleSheet, View} from 'react-native';
 import {wordReason} from '../../i18n/wordReason';
 import type {SwipeAction} from '../../stores/swipeStore';
 import {colors, space} from '../../theme';
+import {getTitleStyle} from '../../theme/getTitleStyle';
 import DeckLabel from './DeckLabel';
 import TapeWindow from './TapeWindow';
-import {titleStyle} from './titleStyle';
 
-const ACTIONS = ['keep', 'skip'] as const;
+const SWIPE_ACTIONS = ['keep', 'skip'] as const;
 
 interface CardNotesProps {
   card: Card;
   width: number;
-  compact: boolean;
+  isCompact: boolean;
   onSwipe(action: SwipeAction): void;
 }
 
-/** The writing on a card. A screen reader reads it as one item, which it can keep or skip. */
-const CardNotes = ({card, width, compact, onSwipe}: CardNotesProps) => {
+/** The card's text: one accessibility element, with keep and skip as custom actions. */
+const CardNotes = ({card, width, isCompact, onSwipe}: CardNotesProps) => {
   const {t} = useTranslation();
   const {album, previewTrack} = card;
-  const [reason] = card.reasons;
+  const [firstReason] = card.reasons;
+  const year = album.releaseDate.slice(0, 4);
 
   return (
     <View
       accessible
-      accessibilityActions={ACTIONS.map(name => ({
+      accessibilityActions={SWIPE_ACTIONS.map(name => ({
         name,
         label: t(`deck.keys.${name}`),
       }))}
       onAccessibilityAction={({nativeEvent}) => {
-        const action = ACTIONS.find(name => name === nativeEvent.actionName);
+        const action = SWIPE_ACTIONS.find(
+          name => name === nativeEvent.actionName,
+        );
         if (action) {
           onSwipe(action);
         }
       }}>
-      <View style={compact ? styles.compactAlbum : styles.album}>
+      <View style={isCompact ? styles.compactAlbum : styles.album}>
         <DeckLabel
           role="heading"
           variant="marker"
           color="ink"
-          numberOfLines={compact ? 2 : 3}
-          style={titleStyle(album.title, width, compact)}>
+          numberOfLines={isCompact ? 2 : 3}
+          style={getTitleStyle(album.title, width, isCompact)}>
           {album.title}
         </DeckLabel>
         <View style={styles.row}>
-          <View style={[styles.credits, compact && styles.row]}>
-            <DeckLabel variant="title" color="ink" style={styles.artist}>
+          <View style={[styles.grow, isCompact && styles.row]}>
+            <DeckLabel
+              variant="title"
+              color="ink"
+              style={isCompact && styles.grow}>
               {album.artistName}
             </DeckLabel>
-            <DeckLabel variant="detail" color="fadedInk" style={styles.facts}>
-              {t('deck.card.facts', {
-                year: album.releaseDate.slice(0, 4),
-                count: album.trackCount,
-              })}
+            <DeckLabel variant="detail" color="fadedInk">
+              {isCompact
+                ? year
+                : t('deck.card.facts', {year, count: album.trackCount})}
             </DeckLabel>
           </View>
-          {!compact && <TapeWindow albumId={album.id} />}
+          {!isCompact && <TapeWindow albumId={album.id} />}
         </View>
       </View>
       <View style={styles.footer}>
-        {reason && (
+        {firstReason && (
           <DeckLabel variant="caption" color="ink" numberOfLines={2}>
-            {wordReason(t, reason).summary}
+            {wordReason(t, firstReason).summary}
           </DeckLabel>
         )}
         <DeckLabel variant="detail" color="fadedInk" style={styles.preview}>
@@ -80,9 +85,7 @@ const styles = StyleSheet.create({
   album: {minHeight: 88, justifyContent: 'center', gap: 2, paddingVertical: 6},
   compactAlbum: {paddingVertical: 3},
   row: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
-  credits: {flex: 1, justifyContent: 'space-between'},
-  artist: {flexShrink: 1},
-  facts: {flexShrink: 0},
+  grow: {flex: 1},
   footer: {paddingTop: 5, borderTopWidth: 1, borderTopColor: colors.paperRule},
   preview: {fontSize: 13, lineHeight: 17},
 });

@@ -7,42 +7,42 @@ import type {SwipeAction} from '../../stores/swipeStore';
 import {colors, radius, space} from '../../theme';
 import EmptyDeck from './EmptyDeck';
 import MovingCard from './MovingCard';
-import type {PlacedCard} from './useCardStack';
+import type {PositionedCard} from './useCardStack';
 
-const USUAL_SIZE = {width: 342, height: 486};
-/** How much taller than wide a card is when its cover is square. */
+const INITIAL_SIZE = {width: 342, height: 486};
+/** A card's height minus its width, when its cover is square. */
 const NOTES_HEIGHT = 144;
-/** Past this share of the cover cut off, the compact card takes over. */
-const MOST_CROP = 0.15;
+/** A card uses the compact layout if more of its cover would be cropped. */
+const MAX_COVER_CROP_RATIO = 0.15;
 
 interface CardStackProps {
-  cards: PlacedCard[];
+  cards: PositionedCard[];
   onSwipe(card: Card, action: SwipeAction): void;
   onWhy(card: Card): void;
 }
 
 const CardStack = ({cards, onSwipe, onWhy}: CardStackProps) => {
   const depth = useDeck(deck => Math.min(deck.cards.length, 3));
-  const [{width, height}, setSize] = useState(USUAL_SIZE);
-  const lift = useSharedValue(0);
+  const [{width, height}, setSize] = useState(INITIAL_SIZE);
+  const dragProgress = useSharedValue(0);
 
   return (
     <View
-      // A hidden tab measures 0.
+      // An inactive tab reports a width of 0.
       onLayout={({nativeEvent: {layout}}) =>
         layout.width > 0 && setSize(layout)
       }
       style={[styles.stack, {maxHeight: width + NOTES_HEIGHT}]}>
-      {depth === 0 && <EmptyDeck />}
+      {depth === 0 && <EmptyDeck width={width} height={height} />}
       {depth > 2 && <View style={[styles.edge, styles.lowerEdge]} />}
       {depth > 1 && <View style={[styles.edge, styles.upperEdge]} />}
-      {cards.map(placed => (
+      {cards.map(positionedCard => (
         <MovingCard
-          key={placed.card.album.id}
-          {...placed}
+          key={positionedCard.card.album.id}
+          {...positionedCard}
           width={width}
-          compact={height < width * (1 - MOST_CROP) + NOTES_HEIGHT}
-          lift={lift}
+          isCompact={height < width * (1 - MAX_COVER_CROP_RATIO) + NOTES_HEIGHT}
+          dragProgress={dragProgress}
           onSwipe={onSwipe}
           onWhy={onWhy}
         />

@@ -14,8 +14,8 @@ import {useSwipeAnnouncements} from './useSwipeAnnouncements';
 
 const DeckScreen = () => {
   const insets = useSafeAreaInsets();
-  const {cards, top, swipe, undo} = useCardStack();
-  const [why, setWhy] = useState<WhySubject | null>(null);
+  const {cards, topCard, swipeCard, undoSwipe} = useCardStack();
+  const [whySubject, setWhySubject] = useState<WhySubject | null>(null);
   useFocusEffect(useLatch(latch => latch.enterDeck));
   useCoversAhead();
   useSwipeAnnouncements();
@@ -23,9 +23,9 @@ const DeckScreen = () => {
   return (
     <View style={[styles.screen, {paddingTop: insets.top + space.sm}]}>
       <DeckDisplay />
-      <CardStack cards={cards} onSwipe={swipe} onWhy={setWhy} />
-      <TransportKeys top={top} onSwipe={swipe} onUndo={undo} />
-      <WhySheet subject={why} onClose={() => setWhy(null)} />
+      <CardStack cards={cards} onSwipe={swipeCard} onWhy={setWhySubject} />
+      <TransportKeys topCard={topCard} onSwipe={swipeCard} onUndo={undoSwipe} />
+      <WhySheet subject={whySubject} onClose={() => setWhySubject(null)} />
     </View>
   );
 };

@@ -1,7 +1,7 @@
 import {MAX_DISTANCE} from '@tapedrop/contract';
 import {memo, useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type AccessibilityActionEvent} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {
   clamp,
@@ -17,18 +17,6 @@ const NOTCH = 5;
 /** The dial takes touches this far past each end of its scale. */
 const OVERHANG = 16;
 const SETTLE = {duration: 120};
-
-/** By screen-reader action or keyboard key. */
-const STEPS: Record<string, number> = {
-  increment: NOTCH,
-  ArrowRight: NOTCH,
-  ArrowUp: NOTCH,
-  End: MAX_DISTANCE,
-  decrement: -NOTCH,
-  ArrowLeft: -NOTCH,
-  ArrowDown: -NOTCH,
-  Home: -MAX_DISTANCE,
-};
 
 function nearestNotch(distance: number) {
   'worklet';
@@ -50,43 +38,49 @@ interface DistanceDialProps {
 const DistanceDial = ({value, onSlide, onCommit}: DistanceDialProps) => {
   const {t} = useTranslation();
   const width = useSharedValue(0);
-  const resting = useSharedValue(value);
-  const held = useSharedValue<number | null>(null);
-  const needle = useDerivedValue(() => held.get() ?? resting.get());
-  useEffect(() => resting.set(withTiming(value, SETTLE)), [resting, value]);
+  const committedValue = useSharedValue(value);
+  const draggedValue = useSharedValue<number | null>(null);
+  const displayedValue = useDerivedValue(
+    () => draggedValue.get() ?? committedValue.get(),
+  );
+  useEffect(
+    () => committedValue.set(withTiming(value, SETTLE)),
+    [committedValue, value],
+  );
 
   const gesture = useMemo(() => {
-    const slide = Gesture.Pan()
+    const panGesture = Gesture.Pan()
       .withTestId('dial')
       .minDistance(2)
       .onUpdate(({x}) => {
-        const before = held.get();
-        const now = distanceAt(x, width.get());
-        held.set(now);
-        if (before === null || nearestNotch(now) !== nearestNotch(before)) {
-          scheduleOnRN(onSlide, nearestNotch(now));
+        const previousDistance = draggedValue.get();
+        const distance = distanceAt(x, width.get());
+        draggedValue.set(distance);
+        if (
+          previousDistance === null ||
+          nearestNotch(distance) !== nearestNotch(previousDistance)
+        ) {
+          scheduleOnRN(onSlide, nearestNotch(distance));
         }
       })
       .onEnd(({x}, wasReleased) => {
         if (wasReleased) {
-          const chosen = nearestNotch(distanceAt(x, width.get()));
-          resting.set(chosen);
-          scheduleOnRN(onCommit, chosen);
+          const distance = nearestNotch(distanceAt(x, width.get()));
+          committedValue.set(distance);
+          scheduleOnRN(onCommit, distance);
         }
-        held.set(null);
+        draggedValue.set(null);
         scheduleOnRN(onSlide, null);
       });
-    const tap = Gesture.Tap().onStart(({x}) => {
+    const tapGesture = Gesture.Tap().onStart(({x}) => {
       scheduleOnRN(onCommit, nearestNotch(distanceAt(x, width.get())));
     });
-    return Gesture.Race(slide, tap);
-  }, [held, onCommit, onSlide, resting, width]);
+    return Gesture.Race(panGesture, tapGesture);
+  }, [draggedValue, onCommit, onSlide, committedValue, width]);
 
-  function step(name: string) {
-    const change = STEPS[name];
-    if (change) {
-      onCommit(nearestNotch(value + change));
-    }
+  function handleAccessibilityAction({nativeEvent}: AccessibilityActionEvent) {
+    const delta = nativeEvent.actionName === 'increment' ? NOTCH : -NOTCH;
+    onCommit(nearestNotch(value + delta));
   }
 
   return (
@@ -99,12 +93,10 @@ const DistanceDial = ({value, onSlide, onCommit}: DistanceDialProps) => {
         aria-valuemax={MAX_DISTANCE}
         aria-valuenow={value}
         accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
-        onAccessibilityAction={({nativeEvent}) => step(nativeEvent.actionName)}
-        tabIndex={0}
-        onKeyDown={({nativeEvent}) => step(nativeEvent.key)}
+        onAccessibilityAction={handleAccessibilityAction}
         onLayout={({nativeEvent}) => width.set(nativeEvent.layout.width)}
         style={styles.dial}>
-        <DialScale value={value} needle={needle} />
+        <DialScale value={value} needle={displayedValue} />
       </View>
     </GestureDetector>
   );

@@ -12,79 +12,78 @@ import type {SwipeAction} from '../../stores/swipeStore';
 import CardFace from './CardFace';
 import Stamp from './Stamp';
 import {useCardMotion} from './useCardMotion';
-import type {PlacedCard} from './useCardStack';
+import type {PositionedCard} from './useCardStack';
 
 const TILT_DEGREES_PER_WIDTH = 16;
 const NEXT_CARD_SCALE = 0.94;
 
-interface MovingCardProps extends PlacedCard {
+interface MovingCardProps extends PositionedCard {
   width: number;
-  compact: boolean;
-  lift: SharedValue<number>;
+  isCompact: boolean;
+  dragProgress: SharedValue<number>;
   onSwipe(card: Card, action: SwipeAction): void;
   onWhy(card: Card): void;
 }
 
 const MovingCard = ({
   card,
-  place,
-  from = 'next',
+  position,
+  initialPosition = 'next',
   width,
-  compact,
-  lift,
+  isCompact,
+  dragProgress,
   onSwipe,
   onWhy,
 }: MovingCardProps) => {
-  const swipe = useCallback(
+  const swipeCard = useCallback(
     (action: SwipeAction) => onSwipe(card, action),
     [card, onSwipe],
   );
-  const {x, y, risen, drag} = useCardMotion({
-    place,
-    from,
+  const {offsetX, offsetY, riseProgress, panGesture} = useCardMotion({
+    position,
+    initialPosition,
     width,
-    lift,
-    onSwipe: swipe,
+    dragProgress,
+    onSwipe: swipeCard,
   });
-  const isCalm = useReducedMotion();
-  const pose = useAnimatedStyle(() => {
-    const tilt = (x.get() / width) * TILT_DEGREES_PER_WIDTH;
-    const scale = interpolate(risen.get(), [0, 1], [NEXT_CARD_SCALE, 1]);
+  const isMotionReduced = useReducedMotion();
+  const transformStyle = useAnimatedStyle(() => {
+    const degrees = (offsetX.get() / width) * TILT_DEGREES_PER_WIDTH;
+    const scale = interpolate(riseProgress.get(), [0, 1], [NEXT_CARD_SCALE, 1]);
     return {
       transform: [
-        {translateX: x.get()},
-        {translateY: y.get()},
-        {rotate: `${isCalm ? 0 : tilt}deg`},
-        {scale: isCalm ? 1 : scale},
+        {translateX: offsetX.get()},
+        {translateY: offsetY.get()},
+        {rotate: `${isMotionReduced ? 0 : degrees.toFixed(2)}deg`},
+        {scale: isMotionReduced ? 1 : scale},
       ],
     };
   });
-  const isTop = place === 'top';
+  const isTop = position === 'top';
 
   return (
-    <GestureDetector gesture={drag.withTestId(`drag-${card.album.id}`)}>
+    <GestureDetector gesture={panGesture.withTestId(`drag-${card.album.id}`)}>
       <Animated.View
-        testID={`${place}-card`}
+        testID={`${position}-card`}
         aria-hidden={!isTop}
-        style={[styles.card, !isTop && styles.untouchable, pose]}>
+        style={[styles.card, !isTop && styles.inert, transformStyle]}>
         <CardFace
           card={card}
           width={width}
-          compact={compact}
-          onSwipe={swipe}
+          isCompact={isCompact}
+          onSwipe={swipeCard}
           onWhy={onWhy}
         />
-        <Stamp action="keep" offset={x} cardWidth={width} />
-        <Stamp action="skip" offset={x} cardWidth={width} />
+        <Stamp action="keep" offset={offsetX} cardWidth={width} />
+        <Stamp action="skip" offset={offsetX} cardWidth={width} />
       </Animated.View>
     </GestureDetector>
   );
 };
 
 const styles = StyleSheet.create({
-  // With its back hidden, a browser moves the card as a layer instead of painting it again.
-  card: {position: 'absolute', inset: 0, backfaceVisibility: 'hidden'},
-  untouchable: {pointerEvents: 'none'},
+  card: {position: 'absolute', inset: 0},
+  inert: {pointerEvents: 'none'},
 });
 
 export default memo(MovingCard);

@@ -9,7 +9,7 @@ import Animated, {
 import Label from '../../components/Label';
 import type {SwipeAction} from '../../stores/swipeStore';
 import {colors, radius, space} from '../../theme';
-import {pullOf, SIDE} from './swipeRules';
+import {DIRECTION, getSwipeProgress} from './swipeRules';
 
 const FADE_IN_START_PROGRESS = 0.25;
 
@@ -23,7 +23,8 @@ interface StampProps {
 const Stamp = ({action, offset, cardWidth}: StampProps) => {
   const {t} = useTranslation();
   const opacityStyle = useAnimatedStyle(() => {
-    const progress = pullOf(offset.get(), cardWidth) * SIDE[action];
+    const progress =
+      getSwipeProgress(offset.get(), cardWidth) * DIRECTION[action];
     return {
       opacity: interpolate(
         progress,
@@ -43,7 +44,11 @@ const Stamp = ({action, offset, cardWidth}: StampProps) => {
         action === 'keep' ? styles.keep : styles.skip,
         opacityStyle,
       ]}>
-      <Label variant="headline" color="ink" allowFontScaling={false}>
+      <Label
+        variant="headline"
+        color="ink"
+        allowFontScaling={false}
+        style={styles.text}>
         {t(`deck.keys.${action}`)}
       </Label>
     </Animated.View>
@@ -54,13 +59,14 @@ const styles = StyleSheet.create({
   stamp: {
     position: 'absolute',
     top: '16%',
-    paddingHorizontal: space.lg,
     paddingVertical: space.xs,
     borderWidth: 3,
     borderColor: colors.ink,
     borderRadius: radius.md,
     pointerEvents: 'none',
   },
+  // Native text clips to its own box, and the last italic glyph overhangs its advance width.
+  text: {paddingHorizontal: space.lg},
   keep: {
     left: 36,
     backgroundColor: colors.yellow,

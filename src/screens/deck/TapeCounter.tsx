@@ -1,25 +1,22 @@
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import Spinner from '../../components/Spinner';
 import {useDeck} from '../../stores/hooks';
-import {colors, space} from '../../theme';
+import {space} from '../../theme';
 import DeckLabel from './DeckLabel';
 import {useDeckStatus} from './useDeckStatus';
 
-/** The number of cards left, or what the deck is waiting for. */
+/** Shows the card count, or the deck's status unless that is 'ready'. */
 const TapeCounter = () => {
   const {t} = useTranslation();
   const count = useDeck(deck => deck.cards.length);
   const {status, refreshing, isCutOff} = useDeckStatus();
-  const isWorking = !isCutOff && (refreshing || status !== 'ready');
+  const isLoading = !isCutOff && (refreshing || status !== 'ready');
 
   return (
     <View style={styles.counter}>
-      {isWorking && count > 0 && (
-        <ActivityIndicator
-          aria-label={t('deck.status.refreshing')}
-          color={colors.displayLight}
-          style={styles.spinner}
-        />
+      {isLoading && count > 0 && (
+        <Spinner label={t('deck.status.refreshing')} style={styles.spinner} />
       )}
       <DeckLabel variant="display" color={isCutOff ? 'yellow' : 'displayLight'}>
         {status === 'ready'

@@ -1,55 +1,36 @@
 import {StyleSheet, View} from 'react-native';
-import Animated, {css, useReducedMotion} from 'react-native-reanimated';
 import Reel from '../../components/Reel';
 import {usePreview} from '../../stores/hooks';
 import {colors} from '../../theme';
 
 const REEL_SIZE = 24;
-/** How thick the tape lies on each reel. */
-const WOUND = [15, 6];
+/** In points, for the supply reel and the take-up reel. */
+const TAPE_THICKNESSES = [15, 6];
 
 interface TapeWindowProps {
   albumId: string;
-  upright?: boolean;
+  isVertical?: boolean;
 }
 
-/** Two reels, which turn while this album's clip is heard. */
-const TapeWindow = ({albumId, upright}: TapeWindowProps) => {
-  const isHeard = usePreview(
+/** Two reels that rotate while the preview of `albumId` plays. */
+const TapeWindow = ({albumId, isVertical}: TapeWindowProps) => {
+  const isPlaying = usePreview(
     ({status, clip}) => status === 'playing' && clip?.albumId === albumId,
   );
-  const isCalm = useReducedMotion();
 
   return (
-    <View style={[styles.window, upright ? styles.upright : styles.level]}>
-      {WOUND.map(wound => (
+    <View
+      style={[styles.window, isVertical ? styles.vertical : styles.horizontal]}>
+      {TAPE_THICKNESSES.map(thickness => (
         <View
-          key={wound}
-          style={[styles.tape, {margin: -wound, padding: wound}]}>
-          <Animated.View
-            testID="reel"
-            style={[motion.reel, isHeard && !isCalm && motion.turning]}>
-            <Reel size={REEL_SIZE} />
-          </Animated.View>
+          key={thickness}
+          style={[styles.tape, {margin: -thickness, padding: thickness}]}>
+          <Reel size={REEL_SIZE} isRotating={isPlaying} />
         </View>
       ))}
     </View>
   );
 };
-
-const motion = css.create({
-  reel: {
-    animationName: css.keyframes({
-      from: {transform: [{rotate: '0deg'}]},
-      to: {transform: [{rotate: '-360deg'}]},
-    }),
-    animationDuration: '2.4s',
-    animationTimingFunction: 'linear',
-    animationIterationCount: 'infinite',
-    animationPlayState: 'paused',
-  },
-  turning: {animationPlayState: 'running'},
-});
 
 const styles = StyleSheet.create({
   window: {
@@ -60,8 +41,8 @@ const styles = StyleSheet.create({
     borderRadius: REEL_SIZE,
     backgroundColor: colors.ink,
   },
-  level: {width: 92, flexDirection: 'row'},
-  upright: {flex: 1, maxHeight: 112},
+  horizontal: {width: 92, flexDirection: 'row'},
+  vertical: {flexGrow: 1, minHeight: 66, maxHeight: 120},
   tape: {borderRadius: '50%', backgroundColor: colors.tape},
 });
 

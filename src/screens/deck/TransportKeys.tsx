@@ -8,12 +8,12 @@ import {space} from '../../theme';
 import PlayKey from './PlayKey';
 
 interface TransportKeysProps {
-  top: Card | undefined;
+  topCard: Card | undefined;
   onSwipe(card: Card, action: SwipeAction): void;
   onUndo(): void;
 }
 
-const TransportKeys = ({top, onSwipe, onUndo}: TransportKeysProps) => {
+const TransportKeys = ({topCard, onSwipe, onUndo}: TransportKeysProps) => {
   const {t} = useTranslation();
   const canUndo = useSwipes(({history}) => history.length > 0);
 
@@ -33,8 +33,8 @@ const TransportKeys = ({top, onSwipe, onUndo}: TransportKeysProps) => {
         tone="warning"
         icon="eject"
         label={t('deck.keys.skip')}
-        disabled={!top}
-        onPress={() => top && onSwipe(top, 'skip')}
+        disabled={!topCard}
+        onPress={() => topCard && onSwipe(topCard, 'skip')}
         style={styles.skip}
       />
       <PlayKey />
@@ -42,8 +42,8 @@ const TransportKeys = ({top, onSwipe, onUndo}: TransportKeysProps) => {
         stacked
         icon="fast-forward"
         label={t('deck.keys.keep')}
-        disabled={!top}
-        onPress={() => top && onSwipe(top, 'keep')}
+        disabled={!topCard}
+        onPress={() => topCard && onSwipe(topCard, 'keep')}
         style={styles.keep}
       />
     </View>
@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     marginTop: space.xs,
   },
-  undo: {flex: 4},
+  undo: {flex: 4, minWidth: 52},
   skip: {flex: 5},
   keep: {flex: 6},
 });

@@ -1,34 +1,41 @@
 import type {SwipeAction} from '../../stores/swipeStore';
 
-/** Where a card is: in the stack, or on its way out after a swipe. */
-export type Place = 'top' | 'next' | SwipeAction;
+/** A card's position in the stack, or the swipe action by which it exits. */
+export type CardPosition = 'top' | 'next' | SwipeAction;
 
-export const SIDE: Record<Place, number> = {top: 0, next: 0, keep: 1, skip: -1};
+/** The sign of the horizontal offset at each position. */
+export const DIRECTION: Record<CardPosition, number> = {
+  top: 0,
+  next: 0,
+  keep: 1,
+  skip: -1,
+};
 
-export const FLIGHT_MS = 320;
+export const EXIT_DURATION_MS = 320;
 
-const THRESHOLD_SHARE = 0.3;
-/** A flick counts as the drag that it would be this much later. */
-const FLICK_SEC = 0.15;
-/** Shorter than this is a slip of the thumb, however fast. */
-const SHORTEST_FLICK = 16;
+const THRESHOLD_WIDTH_RATIO = 0.3;
+const VELOCITY_PROJECTION_SEC = 0.15;
+/** A shorter drag is accidental at any velocity. */
+const MIN_SWIPE_DISTANCE = 16;
 
-/** How far a card has been pulled: 1 at the threshold for Keep, -1 at that for Skip. */
-export function pullOf(offset: number, cardWidth: number): number {
+/** Returns 1 at the threshold for keep, and -1 at the threshold for skip. */
+export function getSwipeProgress(offset: number, cardWidth: number): number {
   'worklet';
-  return offset / (cardWidth * THRESHOLD_SHARE);
+  return offset / (cardWidth * THRESHOLD_WIDTH_RATIO);
 }
 
-/** What letting go means. Null springs the card back. */
-export function actionOnRelease(
+/** Returns null unless `offset`, projected ahead by `velocity`, passes the threshold on its own side. */
+export function getReleaseAction(
   offset: number,
   velocity: number,
   cardWidth: number,
 ): SwipeAction | null {
   'worklet';
+  if (Math.abs(offset) < MIN_SWIPE_DISTANCE) {
+    return null;
+  }
   const action = offset > 0 ? 'keep' : 'skip';
-  const pull = pullOf(offset + velocity * FLICK_SEC, cardWidth);
-  return Math.abs(offset) >= SHORTEST_FLICK && pull * SIDE[action] >= 1
-    ? action
-    : null;
+  const projectedOffset = offset + velocity * VELOCITY_PROJECTION_SEC;
+  const progress = getSwipeProgress(projectedOffset, cardWidth);
+  return progress * DIRECTION[action] >= 1 ? action : null;
 }

@@ -1,4 +1,4 @@
-import {useCallback, useLayoutEffect, useMemo} from 'react';
+import {useCallback, useLayoutEffect, useMemo, useState} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 import {
   Easing,
@@ -11,98 +11,133 @@ import {
 import {scheduleOnRN, scheduleOnUI} from 'react-native-worklets';
 import type {SwipeAction} from '../../stores/swipeStore';
 import {
-  actionOnRelease,
-  FLIGHT_MS,
-  pullOf,
-  SIDE,
-  type Place,
+  DIRECTION,
+  EXIT_DURATION_MS,
+  getReleaseAction,
+  getSwipeProgress,
+  type CardPosition,
 } from './swipeRules';
 
-/** Far enough for a tilted card's last corner to be off the screen. */
-const EXIT_WIDTHS = 1.6;
-const FLIGHT = {duration: FLIGHT_MS, easing: Easing.bezier(0.3, 0.15, 0.7, 1)};
-const RISE = {duration: 200, easing: Easing.out(Easing.quad)};
-const SPRING = {mass: 1, stiffness: 320, damping: 28};
+/** At this offset, in card widths, every corner of a rotated card is off screen. */
+const EXIT_WIDTH_RATIO = 1.6;
+/** A stationary pointer emits no events, so an older velocity sample is stale. */
+const VELOCITY_MAX_AGE_MS = 150;
+const EXIT_TIMING = {
+  duration: EXIT_DURATION_MS,
+  easing: Easing.bezier(0.3, 0.15, 0.7, 1),
+};
+const RISE_TIMING = {duration: 200, easing: Easing.out(Easing.quad)};
+const RETURN_SPRING = {mass: 1, stiffness: 320, damping: 28};
 
 interface CardMotionOptions {
-  place: Place;
-  from: Place;
+  position: CardPosition;
+  initialPosition: CardPosition;
   width: number;
-  /** Shared by the stack: how far the top card's drag has lifted the next, from 0 to 1. */
-  lift: SharedValue<number>;
+  /** The top card's progress to either swipe threshold, from 0 to 1. All cards share it. */
+  dragProgress: SharedValue<number>;
   onSwipe(action: SwipeAction): void;
 }
 
-/** One card's position. It changes on the UI thread alone, so a drag renders nothing. */
+/** Animates one card on the UI thread, so a drag causes no React render. */
 export function useCardMotion({
-  place,
-  from,
+  position,
+  initialPosition,
   width,
-  lift,
+  dragProgress,
   onSwipe,
 }: CardMotionOptions) {
-  const exit = width * EXIT_WIDTHS;
-  const x = useSharedValue(SIDE[from] * exit);
-  const y = useSharedValue(0);
-  const risen = useSharedValue(from === 'next' ? 0 : 1);
-  // A released card flies at once, before React hears of it, so this can be ahead of `place`.
-  const heading = useSharedValue(from);
+  const exitOffset = width * EXIT_WIDTH_RATIO;
+  const offsetX = useSharedValue(DIRECTION[initialPosition] * exitOffset);
+  const offsetY = useSharedValue(0);
+  const riseProgress = useSharedValue(initialPosition === 'next' ? 0 : 1);
+  // A release sets this on the UI thread, before React updates `position`.
+  const targetPosition = useSharedValue(initialPosition);
+  const lastMoveTime = useSharedValue(0);
 
-  const moveTo = useCallback(
-    (to: Place) => {
+  const animateToPosition = useCallback(
+    (target: CardPosition) => {
       'worklet';
-      if (heading.get() === to) {
+      if (targetPosition.get() === target) {
         return;
       }
-      heading.set(to);
-      risen.set(withTiming(to === 'next' ? 0 : 1, RISE));
-      if (SIDE[to] === 0) {
-        x.set(withSpring(0, SPRING));
-        y.set(withSpring(0, SPRING));
+      targetPosition.set(target);
+      riseProgress.set(withTiming(target === 'next' ? 0 : 1, RISE_TIMING));
+      if (DIRECTION[target] === 0) {
+        offsetX.set(withSpring(0, RETURN_SPRING));
+        offsetY.set(withSpring(0, RETURN_SPRING));
       } else {
-        x.set(withTiming(SIDE[to] * exit, FLIGHT));
+        offsetX.set(withTiming(DIRECTION[target] * exitOffset, EXIT_TIMING));
       }
     },
-    [exit, heading, risen, x, y],
+    [exitOffset, offsetX, offsetY, riseProgress, targetPosition],
   );
-  useLayoutEffect(() => scheduleOnUI(moveTo, place), [moveTo, place]);
+
+  // `swipeCount` reruns the effect, which returns the card to `position` if the store ignored the swipe.
+  const [swipeCount, setSwipeCount] = useState(0);
+  useLayoutEffect(() => {
+    scheduleOnUI(animateToPosition, position);
+  }, [animateToPosition, position, swipeCount]);
+  const reportSwipe = useCallback(
+    (action: SwipeAction) => {
+      onSwipe(action);
+      setSwipeCount(count => count + 1);
+    },
+    [onSwipe],
+  );
 
   useAnimatedReaction(
-    () => lift.get(),
-    (now, before) => {
-      if (before !== null && now !== before && heading.get() === 'next') {
-        risen.set(now);
+    () => dragProgress.get(),
+    (progress, previousProgress) => {
+      const hasChanged =
+        previousProgress !== null && progress !== previousProgress;
+      if (hasChanged && targetPosition.get() === 'next') {
+        riseProgress.set(progress);
       }
     },
   );
 
-  const drag = useMemo(
+  const panGesture = useMemo(
     () =>
       Gesture.Pan()
         .maxPointers(1)
         .onChange(({changeX, changeY}) => {
-          if (heading.get() === 'top') {
-            x.set(x.get() + changeX);
-            y.set(y.get() + changeY);
-            lift.set(Math.min(1, Math.abs(pullOf(x.get(), width))));
-          }
-        })
-        .onEnd(({velocityX}, wasReleased) => {
-          if (heading.get() !== 'top') {
+          if (targetPosition.get() !== 'top') {
             return;
           }
-          const action = actionOnRelease(x.get(), velocityX, width);
+          lastMoveTime.set(Date.now());
+          offsetX.set(offsetX.get() + changeX);
+          offsetY.set(offsetY.get() + changeY);
+          const progress = getSwipeProgress(offsetX.get(), width);
+          dragProgress.set(Math.min(1, Math.abs(progress)));
+        })
+        .onEnd(({velocityX}, wasReleased) => {
+          if (targetPosition.get() !== 'top') {
+            return;
+          }
+          const isMoving =
+            Date.now() - lastMoveTime.get() < VELOCITY_MAX_AGE_MS;
+          const velocity = isMoving ? velocityX : 0;
+          const action = getReleaseAction(offsetX.get(), velocity, width);
           if (action && wasReleased) {
-            moveTo(action);
-            scheduleOnRN(onSwipe, action);
+            animateToPosition(action);
+            scheduleOnRN(reportSwipe, action);
           } else {
-            x.set(withSpring(0, SPRING));
-            y.set(withSpring(0, SPRING));
-            lift.set(withTiming(0, RISE));
+            offsetX.set(withSpring(0, RETURN_SPRING));
+            offsetY.set(withSpring(0, RETURN_SPRING));
+            dragProgress.set(withTiming(0, RISE_TIMING));
           }
         }),
-    [heading, lift, moveTo, onSwipe, width, x, y],
+    [
+      animateToPosition,
+      dragProgress,
+      lastMoveTime,
+      offsetX,
+      offsetY,
+      reportSwipe,
+      targetPosition,
+      width,
+    ],
   );
 
-  return {x, y, risen, drag};
+  return {offsetX, offsetY, riseProgress, panGesture};
 }

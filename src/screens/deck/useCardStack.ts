@@ -3,66 +3,76 @@ import {useCallback, useDeferredValue, useState} from 'react';
 import {useShallow} from 'zustand/react/shallow';
 import {useDeck, useSwipes} from '../../stores/hooks';
 import type {Swipe, SwipeAction} from '../../stores/swipeStore';
-import {FLIGHT_MS, type Place} from './swipeRules';
+import {EXIT_DURATION_MS, type CardPosition} from './swipeRules';
 
-/** Longer than the flight, which may start a few frames late. */
-const LEAVING_MS = FLIGHT_MS + 150;
+/** The exit animation may start a few frames after the swipe. */
+const UNMOUNT_DELAY_MS = EXIT_DURATION_MS + 150;
 
-export interface PlacedCard {
+export interface PositionedCard {
   card: Card;
-  place: Place;
-  /** Where it starts from, if it is not on screen yet. */
-  from?: Place;
+  position: CardPosition;
+  /** The position that the card animates from when it mounts. */
+  initialPosition?: CardPosition;
 }
 
 const isSameAlbum = (a: Card, b?: Card) => a.album.id === b?.album.id;
 
 /**
- * The cards to draw, bottom first. A swipe takes effect at once, and its card
- * stays here only to be seen flying away.
+ * Returns the cards to render, bottom first. A swipe updates the store
+ * synchronously, and its card stays mounted only for the exit animation.
  */
 export function useCardStack() {
-  const inHand = useDeck(useShallow(deck => deck.cards.slice(0, 2)));
+  const topTwoCards = useDeck(useShallow(deck => deck.cards.slice(0, 2)));
   const recordSwipe = useSwipes(swipes => swipes.swipe);
   const recordUndo = useSwipes(swipes => swipes.undo);
-  const [leaving, setLeaving] = useState<PlacedCard[]>([]);
-  const [undone, setUndone] = useState<Swipe>();
-  // The top card hides a new one under it, so no swipe waits for that to be drawn.
-  const drawn = useDeferredValue(inHand);
+  const [exitingCards, setExitingCards] = useState<PositionedCard[]>([]);
+  const [undoneSwipe, setUndoneSwipe] = useState<Swipe>();
+  // The top card covers the next one, so mounting that is deferred and never delays a swipe.
+  const deferredCards = useDeferredValue(topTwoCards);
 
-  const swipe = useCallback(
+  const swipeCard = useCallback(
     (card: Card, action: SwipeAction) => {
       if (!recordSwipe(card.album.id, action)) {
         return;
       }
-      const flight = {card, place: action};
-      setUndone(undefined);
-      setLeaving(all => [
-        flight,
-        ...all.filter(other => !isSameAlbum(other.card, card)),
+      const exitingCard = {card, position: action};
+      setUndoneSwipe(undefined);
+      setExitingCards(previous => [
+        exitingCard,
+        ...previous.filter(other => !isSameAlbum(other.card, card)),
       ]);
       setTimeout(
-        () => setLeaving(all => all.filter(other => other !== flight)),
-        LEAVING_MS,
+        () =>
+          setExitingCards(previous =>
+            previous.filter(other => other !== exitingCard),
+          ),
+        UNMOUNT_DELAY_MS,
       );
     },
     [recordSwipe],
   );
 
-  const undo = useCallback(() => setUndone(recordUndo()), [recordUndo]);
-
-  const [top, next] = inHand;
-  const cards: PlacedCard[] = [];
-  if (next && drawn.some(card => isSameAlbum(card, next))) {
-    cards.push({card: next, place: 'next'});
-  }
-  if (top) {
-    const from = isSameAlbum(top, undone?.card) ? undone?.action : undefined;
-    cards.push({card: top, place: 'top', from});
-  }
-  cards.push(
-    ...leaving.filter(({card}) => !inHand.some(own => isSameAlbum(own, card))),
+  const undoSwipe = useCallback(
+    () => setUndoneSwipe(recordUndo()),
+    [recordUndo],
   );
 
-  return {cards, top, swipe, undo};
+  const [topCard, nextCard] = topTwoCards;
+  const cards: PositionedCard[] = [];
+  if (nextCard && deferredCards.some(card => isSameAlbum(card, nextCard))) {
+    cards.push({card: nextCard, position: 'next'});
+  }
+  if (topCard) {
+    const initialPosition = isSameAlbum(topCard, undoneSwipe?.card)
+      ? undoneSwipe?.action
+      : undefined;
+    cards.push({card: topCard, position: 'top', initialPosition});
+  }
+  cards.push(
+    ...exitingCards.filter(
+      ({card}) => !topTwoCards.some(other => isSameAlbum(other, card)),
+    ),
+  );
+
+  return {cards, topCard, swipeCard, undoSwipe};
 }

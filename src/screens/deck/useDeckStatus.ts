@@ -1,6 +1,7 @@
 import {useConditions, useDeck, useProfile, useSync} from '../../stores/hooks';
 
-type DeckStatus = 'offline' | 'failed' | 'dealing' | 'building' | 'ready';
+export type DeckStatus =
+  'offline' | 'failed' | 'dealing' | 'building' | 'ready';
 
 /** What stands between the listener and fresh cards, most pressing first. */
 export function useDeckStatus() {

@@ -12,6 +12,8 @@ import {wordDate} from '../../i18n/wordDate';
 import {colors, radius, space} from '../../theme';
 
 const PADDING = 10;
+/** The text column is narrow: above this scale, words break in the middle. */
+const MAX_FONT_SCALE = 1.5;
 
 interface DropCardProps {
   entry: DropEntry;
@@ -22,7 +24,6 @@ const DropCard = ({entry: {album, via, reasons}, onWhy}: DropCardProps) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {title, artistName, isPreRelease} = album;
-  const date = wordDate(t, album.releaseDate);
 
   return (
     <View style={styles.card}>
@@ -32,26 +33,33 @@ const DropCard = ({entry: {album, via, reasons}, onWhy}: DropCardProps) => {
         }
         style={styles.album}>
         <Cover url={album.coverUrl} style={styles.cover} />
-        <View style={styles.words}>
-          <Label variant="title" numberOfLines={2}>
+        <View style={styles.text}>
+          <Label
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {title}
           </Label>
-          <Label variant="detail" color="muted">
-            {t('friday.byline', {artistName, date})}
+          <Label
+            variant="detail"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {artistName}
           </Label>
-          {(isPreRelease || via !== null) && (
-            <Wrap style={styles.badges}>
-              {isPreRelease && (
-                <Badge text={t('common.preRelease')} fill="pink" />
-              )}
-              {via !== null && (
-                <Badge
-                  text={t('friday.via', {name: via})}
-                  fill="displayLight"
-                />
-              )}
-            </Wrap>
-          )}
+          <Wrap style={styles.metadata}>
+            <Label
+              variant="detail"
+              color="muted"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {wordDate(t, album.releaseDate)}
+            </Label>
+            {isPreRelease && (
+              <Badge text={t('common.preRelease')} fill="pink" />
+            )}
+            {via !== null && (
+              <Badge text={t('friday.via', {name: via})} fill="displayLight" />
+            )}
+          </Wrap>
         </View>
       </Tappable>
       <WhyButton albumTitle={title} onPress={onWhy} />
@@ -75,8 +83,8 @@ const styles = StyleSheet.create({
     padding: PADDING,
   },
   cover: {width: '32%', aspectRatio: 1},
-  words: {flex: 1},
-  badges: {gap: space.xs, marginTop: space.xs},
+  text: {flex: 1},
+  metadata: {alignItems: 'center', rowGap: space.xs, marginTop: 2},
 });
 
 export default DropCard;

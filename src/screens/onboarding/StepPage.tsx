@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import DisplayPanel from '../../components/DisplayPanel';
 import Label from '../../components/Label';
 import Page, {type PageProps} from '../../components/Page';
+import {useSession} from '../../stores/hooks';
 import {space} from '../../theme';
 import {STEPS, type Step} from './steps';
 
@@ -11,28 +12,36 @@ interface StepPageProps extends PageProps {
   step: Step;
 }
 
-const StepPage = ({step, ...page}: StepPageProps) => {
+const StepPage = ({step, ...pageProps}: StepPageProps) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const signOut = useSession(session => session.signOut);
   const index = STEPS.indexOf(step);
-  const previous = STEPS[index - 1];
-  const place = {step: index + 1, steps: STEPS.length};
+  const previousStep = STEPS[index - 1];
+  const progress = {step: index + 1, steps: STEPS.length};
+
+  function goBack() {
+    if (previousStep) {
+      // After a restart `previousStep` is not on the stack, and `popTo` opens it.
+      navigation.dispatch(StackActions.popTo(previousStep));
+    } else {
+      // Settings is unreachable during onboarding, so this is the only way to change account.
+      void signOut();
+    }
+  }
 
   return (
     <Page
-      {...page}
-      // After a restart the earlier steps are not on the stack; popTo then opens them.
-      onBack={
-        previous && (() => navigation.dispatch(StackActions.popTo(previous)))
-      }
+      {...pageProps}
+      onBack={goBack}
       accessory={
         <DisplayPanel style={styles.counter}>
           <Label
-            aria-label={t('onboarding.step', place)}
+            aria-label={t('onboarding.step', progress)}
             variant="display"
             color="displayLight"
             maxFontSizeMultiplier={1.2}>
-            {t('onboarding.counter', place)}
+            {t('onboarding.counter', progress)}
           </Label>
         </DisplayPanel>
       }

@@ -17,15 +17,19 @@ interface ShelfMenuProps {
 const ShelfMenu = ({subject, onClose}: ShelfMenuProps) => {
   const {t} = useTranslation();
   const setListened = useShelf(shelf => shelf.setListened);
-  const remove = useShelf(shelf => shelf.remove);
+  const removeFromShelf = useShelf(shelf => shelf.remove);
   const item = useLastPresent(subject);
   if (!item) {
     return null;
   }
 
   const {album, listened} = item;
-  const closingAfter = (edit: () => void) => () => {
-    edit();
+  const toggleListened = () => {
+    setListened(item, !listened);
+    onClose();
+  };
+  const removeItem = () => {
+    removeFromShelf(item);
     onClose();
   };
 
@@ -37,17 +41,13 @@ const ShelfMenu = ({subject, onClose}: ShelfMenuProps) => {
       subtitle={t('shelf.album', {replace: album})}
       coverUrl={album.coverUrl}>
       <View style={styles.keys}>
-        <OpenKey album={album} />
+        <OpenKey album={album} onPress={onClose} />
         <Key
           tone="plain"
           label={t(listened ? 'shelf.markUnheard' : 'shelf.markListened')}
-          onPress={closingAfter(() => setListened(item, !listened))}
+          onPress={toggleListened}
         />
-        <Key
-          tone="warning"
-          label={t('shelf.remove')}
-          onPress={closingAfter(() => remove(item))}
-        />
+        <Key tone="warning" label={t('shelf.remove')} onPress={removeItem} />
       </View>
     </Sheet>
   );

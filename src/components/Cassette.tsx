@@ -1,19 +1,34 @@
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import Svg, {Circle, Path, Rect, Text} from 'react-native-svg';
-import Reel from '../../components/Reel';
-import {colors, fonts, stripes} from '../../theme';
+import {StyleSheet, View, type ViewProps} from 'react-native';
+import Svg, {Circle, Path, Rect} from 'react-native-svg';
+import {colors, stripes} from '../theme';
+import Label from './Label';
+import Reel from './Reel';
 
 const WIDTH = 330;
 const HEIGHT = 210;
 const REEL = {size: 42, top: 86, lefts: [77, 211]};
 const HOLES = [105, 135, 195, 225];
 
-const Cassette = ({width}: {width: number}) => {
-  const {t} = useTranslation();
+export const CASSETTE_ASPECT_RATIO = WIDTH / HEIGHT;
+
+interface CassetteProps extends Pick<ViewProps, 'style'> {
+  width: number;
+  label: string;
+  isRotating?: boolean;
+}
+
+/** An illustration that screen readers skip, `label` included. */
+const Cassette = ({width, label, isRotating, style}: CassetteProps) => {
   const scale = width / WIDTH;
+  const labelLayout = {
+    top: 25 * scale,
+    left: 32 * scale,
+    right: 20 * scale,
+    fontSize: 26 * scale,
+    lineHeight: 38 * scale,
+  };
   return (
-    <View aria-hidden style={styles.cassette}>
+    <View aria-hidden style={[styles.cassette, style]}>
       <Svg
         width={width}
         height={HEIGHT * scale}
@@ -27,14 +42,6 @@ const Cassette = ({width}: {width: number}) => {
           rx={8}
           fill={colors.paper}
         />
-        <Text
-          x={32}
-          y={54}
-          fontFamily={fonts.marker}
-          fontSize={26}
-          fill={colors.ink}>
-          {t('welcome.tapeLabel')}
-        </Text>
         <Path d="M32 63H298" stroke={colors.paperRule} />
         {stripes.map((fill, index) => (
           <Rect
@@ -64,11 +71,19 @@ const Cassette = ({width}: {width: number}) => {
           <Circle key={cx} cx={cx} cy={194} r={5} fill={colors.keyEdge} />
         ))}
       </Svg>
+      <Label
+        variant="marker"
+        color="ink"
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={[styles.overlay, labelLayout]}>
+        {label}
+      </Label>
       {REEL.lefts.map(left => (
         <View
           key={left}
-          style={[styles.reel, {left: left * scale, top: REEL.top * scale}]}>
-          <Reel size={REEL.size * scale} />
+          style={[styles.overlay, {left: left * scale, top: REEL.top * scale}]}>
+          <Reel size={REEL.size * scale} isRotating={isRotating} />
         </View>
       ))}
     </View>
@@ -77,7 +92,7 @@ const Cassette = ({width}: {width: number}) => {
 
 const styles = StyleSheet.create({
   cassette: {alignSelf: 'center', transform: [{rotate: '-5deg'}]},
-  reel: {position: 'absolute'},
+  overlay: {position: 'absolute'},
 });
 
 export default Cassette;
