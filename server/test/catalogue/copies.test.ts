@@ -85,3 +85,25 @@ test('an album whose locked tracks have no duration is not too short', async () 
   );
   expect(rows).toEqual([{hidden_reason: null}]);
 });
+
+describe('when two stored albums prove to be copies of one record', () => {
+  beforeAll(async () => {
+    await saveCopies(createCopy(501, 'Ember', 'abcde'));
+    await saveCopies(createCopy(502, 'Embre', 'abcde'));
+    await saveCopies(
+      createCopy(501, 'Ember', 'abcde'),
+      createCopy(502, 'Ember', 'abcde'),
+    );
+  });
+
+  test('the higher id is hidden', async () => {
+    const {rows} = await server.db.query(
+      'select hidden_reason from albums where id in (501, 502) order by id',
+    );
+    expect(rows).toEqual([{hidden_reason: null}, {hidden_reason: 'duplicate'}]);
+  });
+
+  test('the higher id does not become an alias', async () => {
+    expect(await copyIdsOf(server.db, 501)).toEqual([501]);
+  });
+});

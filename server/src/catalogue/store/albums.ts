@@ -107,7 +107,19 @@ const saveDeezerAlbumRow = (tx: PoolClient, id: number, record: DeezerRecord) =>
     ],
   );
 
-/** Gives the album's id, which stays the same whatever copies come and go. */
+/** A copy that already has its own `albums` row is hidden instead, because shelves and swipes refer to its id. */
+const saveAliases = (tx: PoolClient, albumId: number, copyIds: number[]) =>
+  tx.query(
+    `with duplicates as (
+       update albums set hidden_reason = 'duplicate' where id = any($2) returning id
+     )
+     insert into album_aliases (id, album_id)
+     select id, $1 from unnest($2::bigint[]) as id where id not in (table duplicates)
+     on conflict do nothing`,
+    [albumId, copyIds.filter(copyId => copyId !== albumId)],
+  );
+
+/** Upserts `record` and returns its album id, which does not change when copies are added or removed. */
 export async function saveRecord(
   context: Context,
   record: DeezerRecord,
@@ -118,11 +130,7 @@ export async function saveRecord(
     await saveAlbumRow(tx, id, record, context.now());
     await saveDeezerAlbumRow(tx, id, record);
     await saveTracks(tx, id, record.tracks);
-    await tx.query(
-      `insert into album_aliases (id, album_id)
-       select unnest($2::bigint[]), $1 on conflict do nothing`,
-      [id, record.copyIds.filter(copyId => copyId !== id)],
-    );
+    await saveAliases(tx, id, record.copyIds);
     return id;
   });
 }

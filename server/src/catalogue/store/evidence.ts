@@ -31,7 +31,7 @@ async function updateDerivedColumns(
      from albums
      join deezer_albums deezer on deezer.album_id = albums.id
      join artists on artists.id = albums.artist_id
-     where albums.artist_id = $1`,
+     where albums.artist_id = $1 and hidden_reason is distinct from 'duplicate'`,
     values: [artistId],
   });
   if (rows.length === 0) {
