@@ -8,7 +8,8 @@ create table artist_terms (
   fans integer not null,
   primary key (artist_id, term)
 );
-create index on artist_terms (term) include (fans, artist_id, is_whole_name);
+create index on artist_terms (term, fans desc, artist_id) where is_whole_name;
+create index on artist_terms (term) include (fans, artist_id);
 -- Too many terms share a short prefix to sort them for each key press.
 create index on artist_terms (left(term, 1), fans desc, artist_id);
 create index on artist_terms (left(term, 2), fans desc, artist_id);
