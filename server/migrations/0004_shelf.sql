@@ -31,4 +31,7 @@ create table edits (
   undone boolean not null default false,
   primary key (user_id, id)
 );
-create index on edits (user_id, album_id) where album_id is not null;
+-- An undo looks up an album's latest swipe and an item's holders, however long the history is.
+create index on edits (user_id, album_id, revision)
+  where action in ('keep', 'skip') and not undone;
+create index on edits (user_id, item_id) where item_id is not null and not undone;

@@ -11,7 +11,7 @@ import type {ApiContext} from './context';
 import {startDealer} from './deck/dealer';
 import {deckRoutes} from './deck/deckRoutes';
 import {dropRoutes} from './drop/dropRoutes';
-import {editRoutes} from './edits/editRoutes';
+import {createEditRoutes} from './edits/editRoutes';
 import {answerErrors} from './http/answerErrors';
 import {forbidCaching} from './http/forbidCaching';
 import {healthRoutes} from './http/healthRoutes';
@@ -47,7 +47,7 @@ export async function createApi(context: ApiContext): Promise<Api> {
     authRoutes(context),
     requireSession(db),
     limitListeners(settings.REQUESTS_PER_MINUTE),
-    editRoutes(context),
+    createEditRoutes(context),
     deckRoutes(dealer),
     shelfRoutes(context),
     accountRoutes(context, findTimezone),

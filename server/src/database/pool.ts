@@ -32,6 +32,8 @@ export function createPool(
     connectionString: databaseUrl,
     // Statements that are not awaited one by one share a round trip.
     pipeline: true,
+    // Inflated row estimates would trigger JIT compilation, which takes longer than our queries.
+    options: '-c jit=off',
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,

@@ -25,8 +25,8 @@ export class Draft {
     return shelfSize - items.length + this.itemsByAlbum.size;
   }
 
-  albumAskedAs(albumId: string): KnownAlbum | undefined {
-    return this.ledger.albums.find(album => album.askedAs === albumId);
+  findAlbum(requestedId: string): KnownAlbum | undefined {
+    return this.ledger.albums.find(album => album.requestedId === requestedId);
   }
 
   /** A phone that shelved an album a second time knows the item by its own edit's id. */
@@ -35,8 +35,8 @@ export class Draft {
     return [...this.itemsByAlbum.values()].find(item => item.id === realId);
   }
 
-  /** The album's keeps, skips and adds that have not been undone, newest first. */
-  standingEditsOf(albumId: number): EditRecord[] {
+  /** The album's loaded keeps, skips and adds that have not been undone, newest first. */
+  listActiveEdits(albumId: number): EditRecord[] {
     return [...this.records.values()]
       .filter(record => record.albumId === albumId && !record.undone)
       .sort((a, b) => b.revision - a.revision);
@@ -47,11 +47,13 @@ export class Draft {
     this.cardsByAlbum.set(card.albumId, card);
   }
 
-  changes(): LedgerChanges {
+  getChanges(): LedgerChanges {
     const {ledger} = this;
     const stored = new Set([...ledger.records, ...ledger.items]);
     const wasShelved = new Set(ledger.items.map(item => item.albumId));
     return {
+      userId: ledger.userId,
+      version: ledger.version,
       revision: this.revision,
       shelfSize: this.shelfSize,
       records: [...this.records.values()].filter(row => !stored.has(row)),

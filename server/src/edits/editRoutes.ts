@@ -10,14 +10,14 @@ import {Router, type RequestHandler} from 'express';
 import {z} from 'zod';
 import {listenerOf} from '../auth/sessions';
 import type {Context} from '../context';
-import {applyEdits} from './applyEdits';
+import {createEditApplier, type ApplyEdits} from './applyEdits';
 
 /** A refusal names the edit as its sender spelt it, or not at all. */
 const sentIdSchema = z.object({id: z.string().max(100)}).catch({id: ''});
 
-/** Checks the edits one by one, so that a malformed one is refused alone. */
-function answerEdits<Field extends string>(
-  context: Context,
+/** Validates the edits one by one, so that a malformed one is refused alone. */
+function createEditHandler<Field extends string>(
+  applyEdits: ApplyEdits,
   field: Field,
   requestSchema: {shape: Record<Field, z.ZodArray<z.ZodType<Edit>>>},
 ): RequestHandler {
@@ -27,23 +27,33 @@ function answerEdits<Field extends string>(
   });
 
   return async (request, response) => {
-    const sent = envelopeSchema.parse(request.body)[field] ?? [];
-    const edits = sent.map(entry => editSchema.safeParse(entry).data);
-    const {revision, refusals} = await applyEdits(
-      context,
+    const rawEdits = envelopeSchema.parse(request.body)[field] ?? [];
+    const edits = rawEdits.map(entry => editSchema.safeParse(entry).data);
+    const {changes, refusals} = await applyEdits(
       listenerOf(response).id,
       edits.filter(edit => edit !== undefined),
     );
     const refused = edits.flatMap((edit, index): Verdict['refused'] => {
       const reason = edit ? refusals.get(edit.id) : 'invalid_edit';
-      return reason ? [{...sentIdSchema.parse(sent[index]), reason}] : [];
+      return reason ? [{...sentIdSchema.parse(rawEdits[index]), reason}] : [];
     });
-    response.json({revision, refused} satisfies Verdict);
+    response.json({revision: changes.revision, refused} satisfies Verdict);
   };
 }
 
-export const editRoutes = (context: Context): Router =>
-  Router()
-    .post('/deck/swipes', answerEdits(context, 'swipes', swipesRequestSchema))
-    .post('/shelf', answerEdits(context, 'edits', shelfEditsRequestSchema))
-    .delete('/shelf', answerEdits(context, 'edits', removalsRequestSchema));
+export function createEditRoutes(context: Context): Router {
+  const applyEdits = createEditApplier(context);
+  return Router()
+    .post(
+      '/deck/swipes',
+      createEditHandler(applyEdits, 'swipes', swipesRequestSchema),
+    )
+    .post(
+      '/shelf',
+      createEditHandler(applyEdits, 'edits', shelfEditsRequestSchema),
+    )
+    .delete(
+      '/shelf',
+      createEditHandler(applyEdits, 'edits', removalsRequestSchema),
+    );
+}

@@ -7,6 +7,12 @@ import {
 import {Draft} from './Draft';
 import type {CardChange, EditRecord, Ledger, LedgerChanges} from './ledger';
 
+export interface EditResult {
+  changes: LedgerChanges;
+  /** Keyed by edit id. */
+  refusals: Map<string, EditRefusal>;
+}
+
 type Outcome = Partial<Pick<EditRecord, 'refusal' | 'albumId' | 'itemId'>>;
 type AlbumEdit = Extract<Edit, {albumId: string}>;
 
@@ -37,7 +43,7 @@ function shelve(
 }
 
 function swipeOrAdd(draft: Draft, edit: AlbumEdit, now: string): Outcome {
-  const albumId = draft.albumAskedAs(edit.albumId)?.id;
+  const albumId = draft.findAlbum(edit.albumId)?.id;
   if (!albumId) {
     return {refusal: 'unknown_album'};
   }
@@ -52,7 +58,7 @@ function swipeOrAdd(draft: Draft, edit: AlbumEdit, now: string): Outcome {
   return outcome;
 }
 
-function undo(draft: Draft, swipeId: string): Outcome {
+function undoSwipe(draft: Draft, swipeId: string): Outcome {
   const swipe = draft.records.get(swipeId);
   if (!swipe?.albumId || swipe.action === 'add') {
     return {refusal: 'unknown_swipe'};
@@ -62,26 +68,22 @@ function undo(draft: Draft, swipeId: string): Outcome {
   }
   draft.records.set(swipeId, {...swipe, undone: true});
   const {albumId} = swipe;
-  const standing = draft.standingEditsOf(albumId);
+  const activeEdits = draft.listActiveEdits(albumId);
 
-  // An item stays while any phone's keep or add of it stands.
+  // An item stays while any active keep or add holds it.
   const item = draft.itemKnownAs(swipeId);
-  if (
-    item &&
-    draft.records.get(item.id)?.undone &&
-    !standing.some(other => other.itemId === item.id)
-  ) {
+  if (item && !activeEdits.some(record => record.itemId === item.id)) {
     draft.itemsByAlbum.delete(albumId);
   }
 
-  const other = standing.find(record => record.action !== 'add');
-  if (other && other.revision > swipe.revision) {
+  const latestSwipe = activeEdits.find(record => record.action !== 'add');
+  if (latestSwipe && latestSwipe.revision > swipe.revision) {
     return {};
   }
   // A shelved album is not dealt, so its card goes back to the earlier swipe.
   draft.setCard(
-    other && draft.itemsByAlbum.has(albumId)
-      ? swipedCard(albumId, other.action, other.madeAt)
+    latestSwipe && draft.itemsByAlbum.has(albumId)
+      ? swipedCard(albumId, latestSwipe.action, latestSwipe.madeAt)
       : {albumId, state: 'queued', swipedAt: null},
   );
   return {};
@@ -117,7 +119,7 @@ function apply(draft: Draft, edit: Edit, now: string): Outcome {
     case 'add':
       return swipeOrAdd(draft, edit, now);
     case 'undo':
-      return undo(draft, edit.swipeId);
+      return undoSwipe(draft, edit.swipeId);
     case 'listened':
       return setListened(draft, edit.itemId, edit.listened ? now : null);
     case 'remove':
@@ -150,7 +152,7 @@ export function judgeEdits(
   ledger: Ledger,
   edits: Edit[],
   now: Date,
-): {changes: LedgerChanges; refusals: Map<string, EditRefusal>} {
+): EditResult {
   const draft = new Draft(ledger);
   const refusals = new Map<string, EditRefusal>();
   for (const edit of edits) {
@@ -161,5 +163,5 @@ export function judgeEdits(
       refusals.set(edit.id, refusal);
     }
   }
-  return {changes: draft.changes(), refusals};
+  return {changes: draft.getChanges(), refusals};
 }

@@ -18,17 +18,23 @@ export interface Item extends Omit<ShelfItem, 'album' | 'listened'> {
 
 export interface KnownAlbum {
   /** The id that an edit used, which may be that of another copy. */
-  askedAs: string;
+  requestedId: string;
   id: number;
   artistId: number;
 }
 
 /** The part of one listener's state that a batch of edits can touch. */
 export interface Ledger {
+  userId: string;
+  /** The `xmin` of the listener's `users` row, which every update of that row changes. */
+  version: string;
   revision: number;
   shelfSize: number;
   albums: KnownAlbum[];
-  /** The edits that the batch names, and every edit of the albums that it touches. */
+  /**
+   * The edits that the batch names. For each affected album, also the latest other
+   * swipe and one other edit that holds its item, which is all that an undo needs.
+   */
   records: EditRecord[];
   items: Item[];
 }
@@ -39,8 +45,11 @@ export interface CardChange {
   swipedAt: string | null;
 }
 
-/** What a batch leaves to be written. Cards and items are in the order of their edits. */
+/** The rows to write for one listener. Cards and items are in the order of their edits. */
 export interface LedgerChanges {
+  userId: string;
+  /** The version of the ledger that these changes are based on. */
+  version: string;
   revision: number;
   shelfSize: number;
   records: EditRecord[];

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {MAX_EDITS_PER_REQUEST} from '@tapedrop/contract';
 import fc from 'fast-check';
-import {applyEdits} from '../../src/edits/applyEdits';
+import {createEditApplier} from '../../src/edits/applyEdits';
 import {
   add,
   keep,
@@ -161,10 +161,12 @@ test('a history ends the same whether it comes whole or edit by edit', async () 
       [keep(albums[0])],
     );
 
-  async function stateAfter(batches) {
+  const applyEdits = createEditApplier(server.context);
+
+  async function getStateAfter(batches) {
     const listener = phoneOf(await server.addListener());
     for (const batch of batches) {
-      await applyEdits(server.context, listener.id, batch);
+      await applyEdits(listener.id, batch);
     }
     const {rows: cards} = await server.db.query(
       `select album_id, state, shelf_size from deck_cards join users on id = user_id
@@ -178,10 +180,10 @@ test('a history ends the same whether it comes whole or edit by edit', async () 
     fc.asyncProperty(
       fc.array(step, {minLength: 6, maxLength: 16}).map(toEdits),
       async edits => {
-        const whole = await stateAfter([edits]);
+        const whole = await getStateAfter([edits]);
         expect(whole.cards[0].shelf_size).toBe(whole.shelf.items.length);
-        expect(await stateAfter(edits.map(edit => [edit]))).toEqual(whole);
-        expect(await stateAfter([edits.slice(0, 4), edits])).toEqual(whole);
+        expect(await getStateAfter(edits.map(edit => [edit]))).toEqual(whole);
+        expect(await getStateAfter([edits.slice(0, 4), edits])).toEqual(whole);
       },
     ),
     {seed: 2027, numRuns: 60},

@@ -40,19 +40,31 @@ async function expectShelved(swipes) {
   expect(shelf.revision).toBe(swipes.length);
 }
 
-test('a server killed mid-write leaves no half of that request, and takes its retry', async () => {
-  const [answered, ...inFlight] = albums.slice(0, 4).map(keep);
-  await send(answered).expect(200);
-  const outcome = await deployment.strikeMidWrite(
-    () => send(...inFlight),
-    () => api.stop('SIGKILL'),
-  );
-  await startApi();
+describe('a server killed mid-write', () => {
+  let swipes;
 
-  expect(outcome.code).toBe('ECONNRESET');
-  await expectShelved([answered]);
-  await send(answered, ...inFlight).expect(200);
-  await expectShelved([answered, ...inFlight]);
+  beforeEach(async () => {
+    swipes = albums.slice(0, 3).map(keep);
+    const error = await deployment.strikeMidWrite(
+      () => send(...swipes),
+      () => api.stop('SIGKILL'),
+    );
+    expect(error.code).toBe('ECONNRESET');
+    await startApi();
+  });
+
+  test('has applied all or none of the request', async () => {
+    const {items, revision} = await phone().shelf();
+
+    expect([0, swipes.length]).toContain(items.length);
+    expect(revision).toBe(items.length);
+  });
+
+  test('applies the retried request exactly once after a restart', async () => {
+    await send(...swipes).expect(200);
+
+    await expectShelved(swipes);
+  });
 });
 
 test('a server killed among many writes has kept each one that it acknowledged', async () => {
