@@ -116,3 +116,11 @@ test('cached cards show a spinner until a slow response arrives', async () => {
   await triggerEvent(releaseResponses);
   expect(querySpinner()).toBeNull();
 });
+
+test('the spinner also shows while a launch waits to send queued edits', async () => {
+  const environment = await renderDeck();
+  environment.server.hold('everything');
+  await tap('Keep');
+  await restartApp(environment);
+  expect(querySpinner()).toBeOnTheScreen();
+});

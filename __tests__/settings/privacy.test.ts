@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {Image} from 'expo-image';
 import {showDueFridayNotice} from '../../src/services/fridayNotice';
 import {triggerEvent, openTab, startOnTab, tap} from '../support/gestures';
 import {pass} from '../support/renderApp';
@@ -76,6 +77,14 @@ test('deleting the account asks first, then leaves nothing on the phone', async 
   expect(welcome()).toBeOnTheScreen();
   expect([...phone.stored.keys()]).toEqual([]);
   expect(phone).toMatchObject({session: null, backgroundTaskScheduled: false});
+});
+
+test('deleting the account clears the cover cache', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+  await startOnTab('Settings');
+  await tap('Delete account');
+  await tap('Delete my account');
+  expect(clearDiskCache).toHaveBeenCalledTimes(1);
 });
 
 test('a deletion that fails says so, and keeps the listener signed in', async () => {

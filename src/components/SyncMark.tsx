@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useConditions} from '../stores/hooks';
+import {useConditions, useSync} from '../stores/hooks';
 import type {Freshness} from '../stores/mirror';
 import Icon from './Icon';
 import Label from './Label';
@@ -15,8 +15,11 @@ interface SyncMarkProps {
 const SyncMark = ({source, building}: SyncMarkProps) => {
   const {t} = useTranslation();
   const online = useConditions(conditions => conditions.online);
+  const isFlushing = useSync(sync => sync.isFlushing);
+  const isLoading =
+    isFlushing || source.refreshing || (building && !source.failure);
 
-  if (online && (source.refreshing || (building && !source.failure))) {
+  if (online && isLoading) {
     return <Spinner label={t('common.updating')} />;
   }
   if (online && !source.failure) {

@@ -5,6 +5,8 @@ import type {ListenerScope} from './listenerScope';
 
 export interface SyncState {
   unsentCount: number;
+  /** True while `sync` sends the outbox, before any store starts to refresh. */
+  isFlushing: boolean;
   /** Why the outbox is waiting to try again. */
   stalledBy: FailureReason | null;
   /** Sends the outbox, then refreshes every screen's data. Never rejects. */
@@ -15,15 +17,18 @@ export function createSyncStore(
   {outbox, conditions, say, onClose}: ListenerScope,
   refreshAll: () => Promise<unknown>,
 ): StoreApi<SyncState> {
-  async function sync() {
+  async function syncAccount() {
+    store.setState({isFlushing: true});
     await outbox.flush();
+    store.setState({isFlushing: false});
     await refreshAll();
   }
 
   const store = createStore<SyncState>(() => ({
     unsentCount: outbox.pending().length,
+    isFlushing: false,
     stalledBy: null,
-    sync,
+    sync: syncAccount,
   }));
 
   outbox.watch(event => {
@@ -54,7 +59,7 @@ export function createSyncStore(
   onClose(
     conditions.subscribe((now, before) => {
       if (canSync(now) && !canSync(before)) {
-        void sync();
+        void syncAccount();
       }
     }),
   );

@@ -13,14 +13,14 @@ const DeckDisplay = () => {
   const {t} = useTranslation();
   const distance = useProfile(({profile}) => profile?.distance ?? 0);
   const prefer = useProfile(profile => profile.prefer);
-  const {awaitsDeal, isCutOff} = useDeckStatus();
-  const [underFinger, setUnderFinger] = useState<number | null>(null);
-  const shown = underFinger ?? distance;
+  const {isDealPending, isDisconnected} = useDeckStatus();
+  const [draggedDistance, setDraggedDistance] = useState<number | null>(null);
+  const displayedDistance = draggedDistance ?? distance;
 
-  const commit = useCallback(
-    (chosen: number) => {
-      if (chosen !== distance) {
-        prefer({distance: chosen});
+  const commitDistance = useCallback(
+    (newDistance: number) => {
+      if (newDistance !== distance) {
+        prefer({distance: newDistance});
       }
     },
     [distance, prefer],
@@ -30,13 +30,17 @@ const DeckDisplay = () => {
     <DisplayPanel style={styles.panel}>
       <View style={styles.row}>
         <DeckLabel variant="display" color="displayLight">
-          {t('deck.dial.reading', {distance: shown})}
+          {t('deck.dial.reading', {distance: displayedDistance})}
         </DeckLabel>
         <TapeCounter />
       </View>
-      <DistanceDial value={shown} onSlide={setUnderFinger} onCommit={commit} />
+      <DistanceDial
+        value={displayedDistance}
+        onSlide={setDraggedDistance}
+        onCommit={commitDistance}
+      />
       <View aria-live="polite" style={styles.row}>
-        {awaitsDeal && isCutOff && underFinger === null ? (
+        {isDealPending && isDisconnected && draggedDistance === null ? (
           <DeckLabel variant="caption" color="yellow">
             {t('deck.dial.waiting')}
           </DeckLabel>
@@ -56,7 +60,7 @@ const DeckDisplay = () => {
 };
 
 const styles = StyleSheet.create({
-  panel: {paddingHorizontal: 14, paddingVertical: space.sm},
+  panel: {overflow: 'hidden', paddingHorizontal: 14, paddingVertical: space.sm},
   row: {flexDirection: 'row', justifyContent: 'space-between'},
 });
 

@@ -10,15 +10,17 @@ import {useDeckStatus} from './useDeckStatus';
 const TapeCounter = () => {
   const {t} = useTranslation();
   const count = useDeck(deck => deck.cards.length);
-  const {status, refreshing, isCutOff} = useDeckStatus();
-  const isLoading = !isCutOff && (refreshing || status !== 'ready');
+  const {status, refreshing, isDisconnected} = useDeckStatus();
+  const isLoading = !isDisconnected && (refreshing || status !== 'ready');
 
   return (
     <View style={styles.counter}>
       {isLoading && count > 0 && (
         <Spinner label={t('deck.status.refreshing')} style={styles.spinner} />
       )}
-      <DeckLabel variant="display" color={isCutOff ? 'yellow' : 'displayLight'}>
+      <DeckLabel
+        variant="display"
+        color={isDisconnected ? 'yellow' : 'displayLight'}>
         {status === 'ready'
           ? t('deck.status.tapes', {count})
           : t(`deck.status.${status}`)}

@@ -3,22 +3,23 @@ import {useConditions, useDeck, useProfile, useSync} from '../../stores/hooks';
 export type DeckStatus =
   'offline' | 'failed' | 'dealing' | 'building' | 'ready';
 
-/** What stands between the listener and fresh cards, most pressing first. */
+/** Combines connectivity, sync and deck state. `status` is the highest-priority condition that applies. */
 export function useDeckStatus() {
   const online = useConditions(conditions => conditions.online);
   const distance = useProfile(({profile}) => profile?.distance);
   const building = useDeck(deck => deck.building);
-  const refreshing = useDeck(deck => deck.refreshing);
+  const isFlushing = useSync(sync => sync.isFlushing);
+  const refreshing = useDeck(deck => deck.refreshing) || isFlushing;
   const stalledBy = useSync(sync => sync.stalledBy);
   const failure = useDeck(deck => deck.failure) ?? stalledBy;
-  const awaitsDeal = useDeck(
+  const isDealPending = useDeck(
     ({dealtAt}) => dealtAt !== null && dealtAt !== distance,
   );
   const dealing = useSync(
-    sync => awaitsDeal && (refreshing || sync.unsentCount > 0),
+    sync => isDealPending && (refreshing || sync.unsentCount > 0),
   );
 
-  function statusNow(): DeckStatus {
+  function getStatus(): DeckStatus {
     if (!online) {
       return 'offline';
     }
@@ -31,6 +32,12 @@ export function useDeckStatus() {
     return building ? 'building' : 'ready';
   }
 
-  const isCutOff = !online || failure !== null;
-  return {status: statusNow(), failure, refreshing, awaitsDeal, isCutOff};
+  const isDisconnected = !online || failure !== null;
+  return {
+    status: getStatus(),
+    failure,
+    refreshing,
+    isDealPending,
+    isDisconnected,
+  };
 }

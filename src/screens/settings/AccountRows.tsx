@@ -1,3 +1,4 @@
+import {Image} from 'expo-image';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useKnownProfile, useSession, useSync} from '../../stores/hooks';
@@ -9,8 +10,14 @@ const AccountRows = () => {
   const {t} = useTranslation();
   const {email} = useKnownProfile();
   const {signOut, deleteAccount} = useSession(session => session);
-  const count = useSync(sync => sync.unsentCount);
-  const [asking, setAsking] = useState<'signOut' | 'delete' | null>(null);
+  const unsentCount = useSync(sync => sync.unsentCount);
+  const [openSheet, setOpenSheet] = useState<'signOut' | 'delete' | null>(null);
+
+  async function deleteAccountAndCovers() {
+    await deleteAccount();
+    // Cached covers would reveal the listener's deck and shelf.
+    await Image.clearDiskCache();
+  }
 
   return (
     <RowGroup title={t('settings.account')}>
@@ -18,29 +25,29 @@ const AccountRows = () => {
         icon="logout"
         title={t('settings.signOut')}
         detail={email}
-        onPress={count > 0 ? () => setAsking('signOut') : signOut}
+        onPress={unsentCount > 0 ? () => setOpenSheet('signOut') : signOut}
       />
       <Row
         warning
         icon="delete-outline"
         title={t('settings.delete')}
-        onPress={() => setAsking('delete')}
+        onPress={() => setOpenSheet('delete')}
       />
       <ConfirmSheet
-        visible={asking === 'signOut'}
+        visible={openSheet === 'signOut'}
         title={t('settings.signOutQuestion')}
-        warning={t('settings.unsent', {count})}
+        warning={t('settings.unsent', {count: unsentCount})}
         confirmLabel={t('settings.signOutNow')}
         onConfirm={signOut}
-        onClose={() => setAsking(null)}
+        onClose={() => setOpenSheet(null)}
       />
       <ConfirmSheet
-        visible={asking === 'delete'}
+        visible={openSheet === 'delete'}
         title={t('settings.deleteQuestion')}
         warning={t('settings.deleteWarning')}
         confirmLabel={t('settings.deleteForGood')}
-        onConfirm={deleteAccount}
-        onClose={() => setAsking(null)}
+        onConfirm={deleteAccountAndCovers}
+        onClose={() => setOpenSheet(null)}
       />
     </RowGroup>
   );
