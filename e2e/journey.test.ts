@@ -2,7 +2,6 @@ import {HOME_GENRE, SUGGESTED_ARTISTS} from '../dev/sample/artists';
 import {setUpPhones} from './support/phones';
 
 const EMAIL = 'ada@tapedrop.test';
-const JOURNEY_TIMEOUT_MS = 240_000;
 
 const phones = setUpPhones();
 let page;
@@ -110,41 +109,37 @@ async function deleteAccount() {
   await see('Sign in with e-mail');
 }
 
-test(
-  'a newcomer goes from Welcome to a kept album, and on through every screen',
-  async () => {
-    const {db} = phones.stack().context;
-    page = await phones.open({
-      timezoneId: 'America/Los_Angeles',
-      beforeApp: interceptLinks,
-    });
-    expect(await openedLinks()).toEqual([]);
-    await signIn();
-    await pickTaste();
+test('a newcomer goes from Welcome to a kept album, and on through every screen', async () => {
+  const {db} = phones.stack().context;
+  page = await phones.open({
+    timezoneId: 'America/Los_Angeles',
+    beforeApp: interceptLinks,
+  });
+  expect(await openedLinks()).toEqual([]);
+  await signIn();
+  await pickTaste();
 
-    const title = await keepTopCard();
-    await openFromShelf(title);
-    const [link] = await openedLinks();
-    expect(link).toContain('https://open.spotify.com/search/');
-    expect(link).toContain(title);
+  const title = await keepTopCard();
+  await openFromShelf(title);
+  const [link] = await openedLinks();
+  expect(link).toContain('https://open.spotify.com/search/');
+  expect(link).toContain(title);
 
-    await keepFromFriday();
-    await visitSettings();
-    await openNextFridayNotice();
-    const {rows} = await db.query(
-      `select title, source, listened_at is not null as listened, service, timezone
+  await keepFromFriday();
+  await visitSettings();
+  await openNextFridayNotice();
+  const {rows} = await db.query(
+    `select title, source, listened_at is not null as listened, service, timezone
        from shelf_items join albums on albums.id = album_id join users on users.id = user_id
        order by sequence`,
-    );
-    const listener = {service: 'youtube', timezone: 'America/Los_Angeles'};
-    expect(rows).toEqual([
-      {...listener, title, source: 'deck', listened: true},
-      {...listener, title: 'Night Bus Home', source: 'friday', listened: false},
-    ]);
+  );
+  const listener = {service: 'youtube', timezone: 'America/Los_Angeles'};
+  expect(rows).toEqual([
+    {...listener, title, source: 'deck', listened: true},
+    {...listener, title: 'Night Bus Home', source: 'friday', listened: false},
+  ]);
 
-    await deleteAccount();
-    expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
-    expect((await db.query('table users')).rows).toEqual([]);
-  },
-  JOURNEY_TIMEOUT_MS,
-);
+  await deleteAccount();
+  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+  expect((await db.query('table users')).rows).toEqual([]);
+});

@@ -1,6 +1,9 @@
 import {startBrowserRig} from '../../dev/browser';
 import {onboardListener} from '../../dev/browser/onboardListener';
 
+// The first test of each file also waits for the catalogue import.
+jest.setTimeout(240_000);
+
 /** One stack and one Chromium for a test file. Pages close after each test, and an uncaught error in one fails it. */
 export function setUpPhones() {
   let rig;

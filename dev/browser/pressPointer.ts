@@ -1,0 +1,68 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import type {Locator} from 'playwright-core';
+
+const MOVE_INTERVAL_MS = 16;
+
+const EVENT_TYPES = {
+  down: {mouse: 'mousePressed', touch: 'touchStart'},
+  move: {mouse: 'mouseMoved', touch: 'touchMove'},
+  up: {mouse: 'mouseReleased', touch: 'touchEnd'},
+} as const;
+
+interface PressedPointer {
+  /** Events carry explicit timestamps, so the velocity does not depend on machine load. */
+  moveHorizontally(distance: number, durationMs: number): Promise<void>;
+  release(): Promise<void>;
+}
+
+/** Presses the centre of `element` through Chromium's input pipeline. */
+export async function pressPointer(
+  element: Locator,
+  pointerType: 'mouse' | 'touch',
+): Promise<PressedPointer> {
+  const page = element.page();
+  const cdpSession = await page.context().newCDPSession(page);
+  const box = await element.boundingBox();
+  if (!box) {
+    throw new Error(`element is not visible: ${element}`);
+  }
+  const point = {x: box.x + box.width / 2, y: box.y + box.height / 2};
+
+  const dispatchEvent = (
+    phase: keyof typeof EVENT_TYPES,
+    timestamp?: number,
+  ) =>
+    pointerType === 'mouse'
+      ? cdpSession.send('Input.dispatchMouseEvent', {
+          type: EVENT_TYPES[phase].mouse,
+          ...point,
+          button: 'left',
+          clickCount: 1,
+          timestamp,
+        })
+      : cdpSession.send('Input.dispatchTouchEvent', {
+          type: EVENT_TYPES[phase].touch,
+          touchPoints: phase === 'up' ? [] : [{...point}],
+          timestamp,
+        });
+
+  await dispatchEvent('down');
+  // Real input does not wait for the page to acknowledge each event.
+  const pendingMoves: Promise<unknown>[] = [];
+  return {
+    async moveHorizontally(distance, durationMs) {
+      const startTime = Date.now();
+      const stepCount = Math.ceil(durationMs / MOVE_INTERVAL_MS);
+      for (let step = 1; step <= stepCount; step++) {
+        await sleep(MOVE_INTERVAL_MS);
+        point.x += distance / stepCount;
+        const timestampSec = (startTime + step * MOVE_INTERVAL_MS) / 1000;
+        pendingMoves.push(dispatchEvent('move', timestampSec));
+      }
+    },
+    async release() {
+      await Promise.all([...pendingMoves, dispatchEvent('up')]);
+      await cdpSession.detach();
+    },
+  };
+}
