@@ -5,13 +5,13 @@ import type {Listener} from '../auth/sessions';
 import {isBuilding} from '../catalogue/importRequests';
 import type {Context} from '../context';
 import {inTransaction} from '../database/pool';
-import {deal} from './dealing/deal';
-import {reasonsFor} from './dealing/reasons';
+import {dealCards} from './dealing/deal';
+import {createReasonFinder} from './dealing/reasons';
 import {Taste} from './dealing/taste';
 import {readAlbums} from './index/catalogueRecords';
-import {followCatalogue} from './index/followCatalogue';
+import {startIndexSync} from './index/startIndexSync';
 import {presentCards} from './presentCards';
-import {queuedReasons, queueOf, readDeck, saveDeck} from './queuedCards';
+import {queueOf, readDeck, saveDeck} from './queuedCards';
 import {readListener} from './readListener';
 
 export interface Dealer {
@@ -23,7 +23,7 @@ export interface Dealer {
 
 export async function startDealer(context: Context): Promise<Dealer> {
   const {db} = context;
-  const {catalogue, catchUp, stop} = await followCatalogue(context);
+  const {catalogue, refreshIndex, stop} = await startIndexSync(context);
 
   async function dealTo(tx: PoolClient, userId: string): Promise<Deck> {
     // One connection runs these in order, so the lock comes first.
@@ -34,9 +34,9 @@ export async function startDealer(context: Context): Promise<Dealer> {
       readDeck(tx, userId),
     ]);
     // Only now, so that a deck which says that imports have ended has seen them all.
-    await catchUp(tx);
+    await refreshIndex(tx);
 
-    const dealt = deal(catalogue, listener, queueOf(stored, building));
+    const dealt = dealCards(catalogue, listener, queueOf(stored, building));
     const [cards] = await Promise.all([
       presentCards(tx, dealt, listener.today),
       saveDeck(tx, userId, dealt, building),
@@ -53,9 +53,11 @@ export async function startDealer(context: Context): Promise<Dealer> {
       readListener(tx, userId, context.now()),
       readAlbums(tx, [albumId]),
     ]);
-    await catchUp(tx);
+    await refreshIndex(tx);
     const reasons = album
-      ? reasonsFor(new Taste(catalogue, listener))(catalogue.resolve(album))
+      ? createReasonFinder(new Taste(catalogue, listener))(
+          catalogue.resolve(album),
+        )
       : [];
     return reasons.length === 0 && listener.shelvedIds.includes(albumId)
       ? [{kind: 'kept'}]
@@ -64,8 +66,7 @@ export async function startDealer(context: Context): Promise<Dealer> {
 
   return {
     deckOf: ({id}) => inTransaction(db, tx => dealTo(tx, id)),
-    explainAlbum: async ({id}, albumId) =>
-      (await queuedReasons(db, id, albumId)) ??
+    explainAlbum: ({id}, albumId) =>
       inTransaction(db, tx => explain(tx, id, albumId)),
     stop,
   };

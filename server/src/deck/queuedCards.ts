@@ -1,6 +1,4 @@
-import type {Reason} from '@tapedrop/contract';
 import type {PoolClient} from 'pg';
-import type {Queryable} from '../database/pool';
 import type {DealtCard, Queue, QueuedCard} from './dealing/deal';
 
 /**
@@ -88,18 +86,4 @@ export async function saveDeck(
       score = excluded.score, reasons = excluded.reasons, position = excluded.position`,
     values: [userId, JSON.stringify(cards), provisional],
   });
-}
-
-export async function queuedReasons(
-  db: Queryable,
-  userId: string,
-  albumId: number,
-): Promise<Reason[] | undefined> {
-  const {rows} = await db.query<{reasons: Reason[]}>({
-    name: 'queued reasons',
-    text: `select reasons from deck_cards
-      where user_id = $1 and album_id = $2 and state = 'queued' and reasons is not null`,
-    values: [userId, albumId],
-  });
-  return rows[0]?.reasons;
 }

@@ -21,15 +21,14 @@ export async function readListener(
       to_json(array(
         select genre from genre_picks where user_id = $1 order by genre
       )) as "pickedGenres",
-      to_json(array(
-        select json_build_object(
-          'followedId', source_id, 'artistId', link.artist_id, 'relation', relation,
-          'followedIsMember', source_is_member, 'ended', ended, 'through', through_name)
+      (select coalesce(json_agg(connection), '[]') from (
+        select source_id as "followedId", link.artist_id as "artistId", relation,
+          source_is_member as "followedIsMember", ended, through_name as through
         from followed_artists follow
         join connected_artists link on link.source_id = follow.artist_id
         where user_id = $1 and link.artist_id is not null
         order by source_id
-      )) as connections,
+      ) connection) as connections,
       to_json(array(
         select album_id from shelf_items where user_id = $1 order by sequence desc
       )) as "shelvedIds"

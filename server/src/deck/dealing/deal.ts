@@ -1,12 +1,12 @@
 import {DECK_SIZE, REFILL_BELOW, type Reason} from '@tapedrop/contract';
+import type {ArtistSlot} from '../index/ArtistTable';
 import type {CatalogueIndex, IndexedAlbum} from '../index/CatalogueIndex';
-import {draw} from './draw';
+import {drawAlbums} from './draw';
 import {eligibilityFor, type AlbumTest} from './eligibility';
-import {Hand} from './Hand';
 import type {ListenerRecord} from './listener';
-import {rankerFor} from './ranking';
-import {reasonsFor} from './reasons';
-import {scoreOf} from './score';
+import {createReasonFinder} from './reasons';
+import {computeScore} from './score';
+import {Selection} from './Selection';
 import {Taste} from './taste';
 
 export interface QueuedCard {
@@ -27,72 +27,79 @@ export interface Queue {
   topUp: boolean;
 }
 
-/** The queued cards that may stay. */
-function hold(taste: Taste, isEligible: AlbumTest, cards: QueuedCard[]): Hand {
-  const {catalogue} = taste;
-  const hand = new Hand(taste);
-  for (const {albumId, undone} of cards) {
-    const [album] = catalogue
-      .findAlbums([albumId])
-      .map(slot => catalogue.albumAt(slot))
-      .filter(isEligible);
-    if (
-      album &&
-      (undone || (taste.reaches(album) && !hand.hasArtistOf(album)))
-    ) {
-      hand.add(album);
-    }
-  }
-  return hand;
-}
-
-/** A skipped artist's other albums are drawn only when nothing else is left. */
-function fill(taste: Taste, isEligible: AlbumTest, hand: Hand): void {
-  const {catalogue, listener, shelfArtists} = taste;
-  const skipped = new Set(
+/** A recently shelved album outweighs a skip of the same artist. */
+const findSkippedArtists = ({
+  catalogue,
+  listener,
+  shelfArtists,
+}: Taste): Set<ArtistSlot> =>
+  new Set(
     catalogue
       .findAlbums(listener.skippedIds)
       .map(album => catalogue.artistOf(album))
       .filter(artist => !shelfArtists.has(artist)),
   );
-  const isFresh: AlbumTest = album =>
-    !skipped.has(album.artist) && isEligible(album);
-  for (const admits of [isFresh, isEligible]) {
-    if (hand.room > 0) {
-      draw(taste, rankerFor(taste, admits), hand);
-    }
-  }
-}
 
-/** A listener's deck, top card first: the queued cards that still hold, then any new ones. */
-export function deal(
+/** A listener's deck, top card first: the queued cards that are still valid, then any new ones. */
+export function dealCards(
   catalogue: CatalogueIndex,
   listener: ListenerRecord,
   queue: Queue = {cards: [], topUp: true},
 ): DealtCard[] {
   const taste = new Taste(catalogue, listener);
   const isEligible = eligibilityFor(taste);
-  const hand = hold(taste, isEligible, queue.cards);
-  const held = hand.albums.length;
-  if (held < (queue.topUp ? DECK_SIZE : REFILL_BELOW)) {
-    fill(taste, isEligible, hand);
+  const findReasons = createReasonFinder(taste);
+  const selection = new Selection(taste.paths);
+  const createCard = (album: IndexedAlbum): DealtCard => ({
+    albumId: album.id,
+    undone: false,
+    score: computeScore(taste, album),
+    reasons: findReasons(album),
+  });
+
+  /** An undone card needs only to be eligible; any other also needs a link and a new artist. */
+  function retainCard({albumId, undone}: QueuedCard): DealtCard[] {
+    const [album] = catalogue
+      .findAlbums([albumId])
+      .map(slot => catalogue.albumAt(slot));
+    if (!album || !isEligible(album)) {
+      return [];
+    }
+    const card = createCard(album);
+    const isLinked = card.reasons.length > 0;
+    if (!undone && (!isLinked || selection.hasArtistOf(album))) {
+      return [];
+    }
+    selection.addAlbum(album);
+    return [
+      {
+        ...card,
+        undone,
+        reasons: isLinked ? card.reasons : [{kind: 'restored'}],
+      },
+    ];
   }
 
-  const reasonsOf = reasonsFor(taste);
-  function toCard(album: IndexedAlbum): DealtCard {
-    const reasons = reasonsOf(album);
-    return {
-      albumId: album.id,
-      undone: queue.cards.some(
-        card => card.undone && card.albumId === album.id,
-      ),
-      score: scoreOf(taste, album),
-      reasons: reasons.length > 0 ? reasons : [{kind: 'restored'}],
-    };
+  function drawCards(isCandidate: AlbumTest): DealtCard[] {
+    if (selection.countMissingCards() === 0) {
+      return [];
+    }
+    return drawAlbums(taste, isCandidate, selection)
+      .map(createCard)
+      .sort((a, b) => b.score - a.score);
   }
-  const cards = hand.albums.map(toCard);
+
+  const retained = queue.cards.flatMap(retainCard);
+  if (retained.length >= (queue.topUp ? DECK_SIZE : REFILL_BELOW)) {
+    return retained;
+  }
+  const skippedArtists = findSkippedArtists(taste);
   return [
-    ...cards.slice(0, held),
-    ...cards.slice(held).sort((a, b) => b.score - a.score),
+    ...retained,
+    ...drawCards(
+      album => isEligible(album) && !skippedArtists.has(album.artist),
+    ),
+    // A skipped artist's other albums fill only the positions that are still empty.
+    ...drawCards(isEligible),
   ];
 }

@@ -1,44 +1,69 @@
+import {sumBy} from 'es-toolkit';
 import type {IndexedAlbum} from '../index/CatalogueIndex';
-import {evidenceFor} from './evidence';
-import type {Hand} from './Hand';
-import type {Ranker} from './ranking';
-import {bandsAt, FARTHEST_RANK} from './reach';
-import {sidesOf, type Side} from './sides';
+import {BandPool} from './BandPool';
+import type {AlbumTest} from './eligibility';
+import {createEvidenceFunction} from './evidence';
+import {computeGenreQuotas, type GenreQuota} from './quotas';
+import {createRanker} from './ranking';
+import {computeBands, FARTHEST_RANK} from './reach';
+import type {Selection} from './Selection';
 import type {Taste} from './taste';
 
-/** Each band, best evidence first, then the ranks that it widens to when it runs thin. */
-function pilesFrom(taste: Taste, ranking: IndexedAlbum[]): IndexedAlbum[][] {
-  const evidenceOf = evidenceFor(taste);
-  return bandsAt(taste.listener.distance, ranking.length).map(({from, to}) =>
-    ranking
-      .slice(from, to)
-      .map(album => ({album, evidence: evidenceOf(album)}))
-      .sort((a, b) => b.evidence - a.evidence)
-      .map(({album}) => album)
-      .concat(ranking.slice(to), ranking.slice(0, from).reverse()),
-  );
+/** Adds an album from each pool in turn, while `shouldContinue` holds and any album is left. */
+function drawRoundRobin(
+  pools: BandPool[],
+  selection: Selection,
+  shouldContinue = () => true,
+): void {
+  const isByNewArtist: AlbumTest = album => !selection.hasArtistOf(album);
+  const isPreferred: AlbumTest = album =>
+    isByNewArtist(album) && !selection.exceedsConnectedLimit(album);
+  while (selection.countMissingCards() > 0 && shouldContinue()) {
+    const pool = pools[selection.albums.length % pools.length]!;
+    const album =
+      pool.findBestAlbum(isPreferred) ?? pool.findBestAlbum(isByNewArtist);
+    if (!album) {
+      return;
+    }
+    selection.addAlbum(album);
+  }
 }
 
-/** Step 3: fills the hand from the bands in turn, leaving no side of the taste out. */
-export function draw(taste: Taste, rank: Ranker, hand: Hand): void {
-  const sides = sidesOf(taste);
-  const owedTo = (side: Side) =>
-    Math.max(0, side.cards - hand.countOf(side.genre));
-  const owed = () => sides.reduce((sum, side) => sum + owedTo(side), 0);
+/** Step 3: fills `selection` with albums that pass `isCandidate`, and returns those added. */
+export function drawAlbums(
+  taste: Taste,
+  isCandidate: AlbumTest,
+  selection: Selection,
+): IndexedAlbum[] {
+  const initialCount = selection.albums.length;
+  const pathWeights = taste.paths.sumAllWeights();
+  const rankAlbums = createRanker(taste, pathWeights, isCandidate);
+  const computeEvidence = createEvidenceFunction(taste, pathWeights, selection);
+  const createPools = (ranked: IndexedAlbum[]) =>
+    computeBands(taste.listener.distance, ranked.length).map(
+      band => new BandPool(ranked, band, computeEvidence),
+    );
+  const quotas = computeGenreQuotas(taste);
+  const getShortfall = ({genre, minCardCount}: GenreQuota) =>
+    Math.max(0, minCardCount - selection.countGenre(genre));
 
-  function takeWhile(piles: IndexedAlbum[][], wanted: () => boolean) {
-    for (let tries = hand.room; tries > 0 && wanted(); tries--) {
-      hand.takeFirst(piles[hand.albums.length % piles.length]!);
+  const pools = createPools(rankAlbums(FARTHEST_RANK));
+  drawRoundRobin(
+    pools,
+    selection,
+    () => selection.countMissingCards() > sumBy(quotas, getShortfall),
+  );
+  for (const quota of quotas) {
+    if (getShortfall(quota) > 0) {
+      const ranked = rankAlbums(FARTHEST_RANK * quota.share, quota.genre);
+      drawRoundRobin(
+        createPools(ranked),
+        selection,
+        () => getShortfall(quota) > 0,
+      );
     }
   }
-
-  const piles = pilesFrom(taste, rank(FARTHEST_RANK));
-  takeWhile(piles, () => hand.room > owed());
-  for (const side of sides) {
-    if (owedTo(side) > 0) {
-      const ranking = rank(FARTHEST_RANK * side.share, side.genre);
-      takeWhile(pilesFrom(taste, ranking), () => owedTo(side) > 0);
-    }
-  }
-  takeWhile(piles, () => true);
+  // A genre with too few albums leaves part of its quota to the others.
+  drawRoundRobin(pools, selection);
+  return selection.albums.slice(initialCount);
 }

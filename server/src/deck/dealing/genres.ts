@@ -5,21 +5,35 @@ import type {CatalogueIndex} from '../index/CatalogueIndex';
 const MAX_ARTIST_GENRES = 15;
 /** Against any number of artists' votes, the picks together keep this share. */
 const PICKS_SHARE = 0.25;
+/** Genre lists are ordered: each genre is this much as strong as the one before it. */
+const GENRE_DECAY = 0.8;
 
-/** Families so wide that naming one tells a listener little. */
+/** Genres too general to be informative in a reason. */
 const BROAD_GENRES = new Set(
   [
-    ['rock', 'pop', 'pop rock', 'alternative rock', 'metal', 'punk'],
-    ['electronic', 'dance', 'hip hop', 'r&b', 'jazz', 'classical'],
-    ['folk', 'country', 'experimental', 'instrumental'],
+    ['rock', 'pop', 'pop rock', 'alternative rock', 'indie rock'],
+    ['electronic', 'electronica', 'dance', 'electronic dance music'],
+    ['metal', 'punk', 'hip hop', 'rap', 'r&b', 'soul', 'jazz', 'classical'],
+    ['folk', 'country', 'latin', 'experimental', 'instrumental'],
   ].flat(),
 );
 
 export const isBroad = (genre: string): boolean => BROAD_GENRES.has(genre);
 
-/** The fewer albums have a genre, the more it says about one that does. */
-export const rarityOf = (catalogue: CatalogueIndex, genre: string): number =>
-  Math.log1p(catalogue.albumCount / (catalogue.albumsIn(genre).length || 1));
+/** How well the genre at `index` of an album's list describes that album, from 1 down. */
+export const getGenreStrength = (index: number): number => GENRE_DECAY ** index;
+
+/** Each genre's weight times its inverse document frequency, so that rare genres count for more. */
+export const computeAffinities = (
+  catalogue: CatalogueIndex,
+  weights: Map<string, number>,
+): Map<string, number> =>
+  new Map(
+    [...weights].map(([genre, weight]) => {
+      const albumCount = Math.max(1, catalogue.albumsIn(genre).length);
+      return [genre, weight * Math.log1p(catalogue.albumCount / albumCount)];
+    }),
+  );
 
 /** An artist's genres, strongest first; those of their albums if they have none. */
 export function soundOf(

@@ -1,8 +1,11 @@
 import type {Connection, Relation} from '@tapedrop/contract';
+import {maxBy, sumBy} from 'es-toolkit';
 import type {ArtistSlot, ArtistTable} from '../index/ArtistTable';
 import type {ConnectionRecord} from './listener';
+import {PathWeights} from './PathWeights';
+import {RelatedStep} from './RelatedStep';
 
-// The path from an artist to their first related artist weighs 1.
+// All weights are relative to the path from a followed artist to their first related artist.
 const CONNECTION_WEIGHTS: Record<Relation, number> = {
   member: 5,
   solo: 5,
@@ -10,114 +13,71 @@ const CONNECTION_WEIGHTS: Record<Relation, number> = {
   collaborator: 3,
 };
 const ENDED_FACTOR = 0.6;
-/** The rank at which a related artist weighs one half. */
-const HALF_WEIGHT_RANK = 10;
-const SECOND_STEP_FACTOR = 0.1;
-const SHELF_FACTOR = 1.5;
-/** Second steps are taken from this many artists, the most strongly related. */
-const MAX_STEPPING_STONES = 200;
+const SHELF_WEIGHT = 1.5;
 
-const connectionWeight = ({relation, ended}: Connection) =>
+const getConnectionWeight = ({relation, ended}: Connection) =>
   CONNECTION_WEIGHTS[relation] * (ended ? ENDED_FACTOR : 1);
 
-/** Paths of one kind, by the artist at whom they end. */
-class Arrivals<Origin> extends Map<
-  ArtistSlot,
-  {total: number; strongest: number; origin: Origin}
-> {
-  add(artist: ArtistSlot, weight: number, origin: Origin): void {
-    const arrival = this.get(artist);
-    if (!arrival) {
-      this.set(artist, {total: weight, strongest: weight, origin});
-      return;
-    }
-    arrival.total += weight;
-    if (weight > arrival.strongest) {
-      arrival.strongest = weight;
-      arrival.origin = origin;
-    }
-  }
-
-  /** Where the strongest path to this artist starts. */
-  originOf(artist: ArtistSlot): Origin | undefined {
-    return this.get(artist)?.origin;
-  }
-}
-
-/** One step along Deezer's related artists. */
-function stepFrom(
-  artists: ArtistTable,
-  origins: Iterable<ArtistSlot>,
-  weightOf: (origin: ArtistSlot) => number,
-): Arrivals<ArtistSlot> {
-  const arrivals = new Arrivals<ArtistSlot>();
-  for (const origin of origins) {
-    const weight = weightOf(origin);
-    artists.relatedTo(origin).forEach((artist, rank) => {
-      arrivals.add(artist, weight / (1 + rank / HALF_WEIGHT_RANK), origin);
-    });
-  }
-  return arrivals;
-}
-
-/** Every path that leads from a listener's artists to others. */
+/** The weighted paths from a listener's followed and shelved artists to other artists. */
 export class Paths {
-  readonly connected = new Arrivals<ConnectionRecord>();
-  readonly related: Arrivals<ArtistSlot>;
-  /** These start at a related artist. */
-  readonly relatedTwice: Arrivals<ArtistSlot>;
-  /** To the shelf's artists themselves, and to their related artists. */
-  readonly fromShelf: Arrivals<ArtistSlot>;
-  private readonly totals: Float32Array;
+  /** By the connected artist. */
+  readonly connections = new Map<ArtistSlot, ConnectionRecord[]>();
+  readonly firstStep: RelatedStep;
+  readonly secondStep: RelatedStep;
+  readonly shelfStep: RelatedStep;
 
   constructor(
-    artists: ArtistTable,
+    private readonly artists: ArtistTable,
     followed: Set<ArtistSlot>,
     connections: ConnectionRecord[],
-    shelved: Set<ArtistSlot>,
+    private readonly shelved: Set<ArtistSlot>,
   ) {
-    for (const link of connections) {
-      this.connected.add(
-        artists.slotOf(link.artistId),
-        connectionWeight(link),
-        link,
+    for (const connection of connections) {
+      const artist = artists.slotOf(connection.artistId);
+      this.connections.set(artist, [
+        ...this.getConnections(artist),
+        connection,
+      ]);
+    }
+    const createStep = (origins: Set<ArtistSlot>, weight: number) =>
+      new RelatedStep(
+        artists,
+        [...origins].map(artist => ({artist, weight})),
       );
-    }
-    this.related = stepFrom(artists, followed, () => 1);
-
-    const stones = [...this.related]
-      .filter(([artist]) => !followed.has(artist))
-      .sort((a, b) => b[1].total - a[1].total)
-      .slice(0, MAX_STEPPING_STONES);
-    this.relatedTwice = stepFrom(
-      artists,
-      stones.map(([stone]) => stone),
-      stone => SECOND_STEP_FACTOR * this.related.get(stone)!.total,
-    );
-
-    this.fromShelf = stepFrom(artists, shelved, () => SHELF_FACTOR);
-    shelved.forEach(artist => this.fromShelf.add(artist, SHELF_FACTOR, artist));
-
-    this.totals = new Float32Array(artists.count);
-    for (const kind of [...this.fromFollowed, this.fromShelf]) {
-      kind.forEach(({total}, artist) => (this.totals[artist]! += total));
-    }
+    this.firstStep = createStep(followed, 1);
+    this.secondStep = this.firstStep.createNextStep();
+    this.shelfStep = createStep(shelved, SHELF_WEIGHT);
   }
 
-  private get fromFollowed() {
-    return [this.connected, this.related, this.relatedTwice];
+  findStrongestConnection(artist: ArtistSlot): ConnectionRecord | undefined {
+    return maxBy(this.getConnections(artist), getConnectionWeight);
   }
 
-  /** The weight of all paths from followed artists to this one. */
-  to(artist: ArtistSlot): number {
-    return this.fromFollowed.reduce(
-      (sum, kind) => sum + (kind.get(artist)?.total ?? 0),
-      0,
+  /** The total weight of the paths from followed artists to `artist`. */
+  sumFollowWeights(artist: ArtistSlot): number {
+    return (
+      sumBy(this.getConnections(artist), getConnectionWeight) +
+      this.firstStep.sumWeights(artist) +
+      this.secondStep.sumWeights(artist)
     );
   }
 
-  /** The same, with the paths from the shelf. */
-  withShelf(artist: ArtistSlot): number {
-    return this.totals[artist] ?? 0;
+  /** The total weight of all paths to each artist, those from the shelf included. */
+  sumAllWeights(): PathWeights {
+    const pathWeights = new PathWeights(this.artists.count);
+    for (const [artist, connections] of this.connections) {
+      pathWeights.addPath(artist, sumBy(connections, getConnectionWeight));
+    }
+    for (const artist of this.shelved) {
+      pathWeights.addPath(artist, SHELF_WEIGHT);
+    }
+    for (const step of [this.firstStep, this.secondStep, this.shelfStep]) {
+      step.addPathsTo(pathWeights);
+    }
+    return pathWeights;
+  }
+
+  private getConnections(artist: ArtistSlot): ConnectionRecord[] {
+    return this.connections.get(artist) ?? [];
   }
 }

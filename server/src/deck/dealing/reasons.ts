@@ -1,12 +1,16 @@
 import {MAX_REASONS, type Reason} from '@tapedrop/contract';
-import type {ArtistSlot} from '../index/ArtistTable';
+import {memoize, partition} from 'es-toolkit';
 import type {IndexedAlbum} from '../index/CatalogueIndex';
-import {isBroad, rarityOf} from './genres';
+import {computeAffinities, getGenreStrength, isBroad} from './genres';
 import type {Taste} from './taste';
 
-const ARTISTS_PER_GENRE = 2;
+const MAX_GENRE_REASONS = 2;
+const MAX_ARTISTS_PER_GENRE = 2;
 
-function followed({catalogue, follows}: Taste, album: IndexedAlbum): Reason[] {
+function findFollowedReasons(
+  {catalogue, follows}: Taste,
+  album: IndexedAlbum,
+): Reason[] {
   return album.credited
     .filter(artist => follows.has(artist))
     .map(artist => ({
@@ -15,132 +19,136 @@ function followed({catalogue, follows}: Taste, album: IndexedAlbum): Reason[] {
     }));
 }
 
-function connected(
+function findConnectionReason(
   {catalogue: {artists}, paths}: Taste,
-  artist: ArtistSlot,
-): Reason[] {
-  const link = paths.connected.originOf(artist);
-  if (!link) {
-    return [];
+  album: IndexedAlbum,
+): Reason | undefined {
+  const connection = paths.findStrongestConnection(album.artist);
+  if (!connection) {
+    return undefined;
   }
-  const {followedId, relation, followedIsMember, ended, through} = link;
-  const origin = artists.identify(artists.slotOf(followedId));
-  return [
-    {
-      kind: 'connection',
-      artist: origin,
-      relation,
-      followedIsMember,
-      ended,
-      through,
-    },
-  ];
+  const {followedId, relation, followedIsMember, ended, through} = connection;
+  const artist = artists.identify(artists.slotOf(followedId));
+  return {
+    kind: 'connection',
+    artist,
+    relation,
+    followedIsMember,
+    ended,
+    through,
+  };
 }
 
-function related(
+function findRelatedReason(
   {catalogue: {artists}, paths}: Taste,
-  artist: ArtistSlot,
-  through?: ArtistSlot,
-): Reason[] {
-  const origin = paths.related.originOf(through ?? artist);
-  if (origin === undefined) {
-    return [];
-  }
-  return [
-    {
-      kind: 'related',
-      artist: artists.identify(origin),
-      through: through === undefined ? null : artists.identify(through),
-    },
-  ];
+  album: IndexedAlbum,
+): Reason | undefined {
+  const origin = paths.firstStep.findStrongestOrigin(album.artist);
+  return origin === undefined
+    ? undefined
+    : {kind: 'related', artist: artists.identify(origin), through: null};
 }
 
-function shelf(taste: Taste, {id, artist}: IndexedAlbum): Reason[] {
-  const sameArtist = taste.shelfArtists.has(artist);
-  const origin = sameArtist ? artist : taste.paths.fromShelf.originOf(artist);
-  // An album on the shelf is no reason for itself.
-  if (origin === undefined || taste.listener.shelvedIds.includes(id)) {
-    return [];
+function findSecondStepReason(
+  {catalogue: {artists}, paths}: Taste,
+  album: IndexedAlbum,
+): Reason | undefined {
+  const through = paths.secondStep.findStrongestOrigin(album.artist);
+  if (through === undefined) {
+    return undefined;
   }
-  return [
-    {
-      kind: 'shelf',
-      artist: taste.catalogue.artists.identify(origin),
-      sameArtist,
-    },
-  ];
+  return {
+    kind: 'related',
+    artist: artists.identify(paths.firstStep.findStrongestOrigin(through)!),
+    through: artists.identify(through),
+  };
 }
 
-/** Specific before broad, then picked before inferred, then rare before common. */
-function tellingGenres(taste: Taste, album: IndexedAlbum): string[] {
-  const {catalogue, listener} = taste;
-  const isPicked = (genre: string) => listener.pickedGenres.includes(genre);
-  return taste
-    .sharedGenres(album)
-    .sort(
-      (a, b) =>
-        Number(isBroad(a)) - Number(isBroad(b)) ||
-        Number(isPicked(b)) - Number(isPicked(a)) ||
-        rarityOf(catalogue, b) - rarityOf(catalogue, a),
-    );
+function findShelfReason(
+  {catalogue: {artists}, listener, paths, shelfArtists}: Taste,
+  album: IndexedAlbum,
+): Reason | undefined {
+  const sameArtist = shelfArtists.has(album.artist);
+  const origin = sameArtist
+    ? album.artist
+    : paths.shelfStep.findStrongestOrigin(album.artist);
+  // An album on the shelf is not a reason for itself.
+  if (origin === undefined || listener.shelvedIds.includes(album.id)) {
+    return undefined;
+  }
+  return {kind: 'shelf', artist: artists.identify(origin), sameArtist};
 }
 
-function sharesGenre({catalogue, follows}: Taste, genre: string): Reason {
-  const artists = [];
-  for (const [artist, sound] of follows) {
-    if (sound.includes(genre)) {
-      artists.push(catalogue.artists.identify(artist));
-    }
-    if (artists.length === ARTISTS_PER_GENRE) {
-      break;
-    }
-  }
+/** Names the followed artists who list `genre` earliest. */
+function createGenreReason({catalogue, follows}: Taste, genre: string): Reason {
+  const artists = [...follows]
+    .filter(([, genres]) => genres.includes(genre))
+    .sort(([, a], [, b]) => a.indexOf(genre) - b.indexOf(genre))
+    .slice(0, MAX_ARTISTS_PER_GENRE)
+    .map(([artist]) => catalogue.artists.identify(artist));
   return {kind: 'genre', genre, artists};
 }
 
 /** The genres of every pick, followed artist and shelved album. */
-function knownGenres({catalogue, listener, follows}: Taste): Set<string> {
-  const known = new Set(listener.pickedGenres);
-  const shelved = catalogue
+function collectKnownGenres({
+  catalogue,
+  listener,
+  follows,
+}: Taste): Set<string> {
+  const knownGenres = new Set(listener.pickedGenres);
+  const shelfGenres = catalogue
     .findAlbums(listener.shelvedIds)
     .map(album => catalogue.genresOf(album));
-  for (const genres of [...follows.values(), ...shelved]) {
-    genres.forEach(genre => known.add(genre));
+  for (const genres of [...follows.values(), ...shelfGenres]) {
+    genres.forEach(genre => knownGenres.add(genre));
   }
-  return known;
+  return knownGenres;
 }
 
-function linksTo(taste: Taste, album: IndexedAlbum): Reason[] {
-  const {artist} = album;
-  const direct = [...connected(taste, artist), ...related(taste, artist)];
-  const indirect =
-    direct.length > 0
-      ? []
-      : related(taste, artist, taste.paths.relatedTwice.originOf(artist));
-  const genres = tellingGenres(taste, album)
-    .slice(0, 2)
-    .map(genre => sharesGenre(taste, genre));
-  return [
-    ...direct,
-    ...shelf(taste, album),
-    ...genres.slice(0, 1),
-    ...indirect,
-    ...genres.slice(1),
-  ];
-}
+/** Step 5: finds the facts that link an album to the listener, strongest first. An unlinked album has none. */
+export function createReasonFinder(
+  taste: Taste,
+): (album: IndexedAlbum) => Reason[] {
+  const knownGenres = collectKnownGenres(taste);
+  const affinities = computeAffinities(taste.catalogue, taste.genres);
+  const getGenreReason = memoize((genre: string) =>
+    createGenreReason(taste, genre),
+  );
 
-/** Step 5: the facts that link an album to the listener, strongest first. None if it has no link. */
-export function reasonsFor(taste: Taste): (album: IndexedAlbum) => Reason[] {
-  const known = knownGenres(taste);
+  function findLinkReasons(album: IndexedAlbum): Reason[] {
+    const getFit = (genre: string) =>
+      affinities.get(genre)! * getGenreStrength(album.genres.indexOf(genre));
+    const genres = taste
+      .findSharedGenres(album)
+      .sort(
+        (a, b) =>
+          Number(isBroad(a)) - Number(isBroad(b)) || getFit(b) - getFit(a),
+      )
+      .slice(0, MAX_GENRE_REASONS);
+    const [broadGenres, specificGenres] = partition(genres, isBroad);
+    const connection = findConnectionReason(taste, album);
+    const related = findRelatedReason(taste, album);
+    return [
+      connection,
+      related,
+      findShelfReason(taste, album),
+      ...specificGenres.map(getGenreReason),
+      connection || related ? undefined : findSecondStepReason(taste, album),
+      ...broadGenres.map(getGenreReason),
+    ].filter(reason => reason !== undefined);
+  }
+
   return album => {
-    const byFollowed = followed(taste, album);
-    if (byFollowed.length > 0) {
-      return byFollowed.slice(0, MAX_REASONS);
+    const followedReasons = findFollowedReasons(taste, album);
+    if (followedReasons.length > 0) {
+      return followedReasons.slice(0, MAX_REASONS);
     }
-    const reasons = linksTo(taste, album);
-    const genre = album.genres.find(each => !known.has(each) && !isBroad(each));
-    if (genre && reasons.length > 0) {
-      reasons.push({kind: 'newGenre', genre});
+    const reasons = findLinkReasons(album);
+    const newGenre = album.genres.find(
+      genre => !knownGenres.has(genre) && !isBroad(genre),
+    );
+    if (newGenre && reasons.length > 0) {
+      reasons.push({kind: 'newGenre', genre: newGenre});
     }
     return reasons.slice(0, MAX_REASONS);
   };

@@ -44,7 +44,7 @@ export class ArtistTable {
     );
     this.related.set(
       artist,
-      relatedIds.map(relatedId => this.slotOf(relatedId)),
+      [...new Set(relatedIds)].map(relatedId => this.slotOf(relatedId)),
     );
     return artist;
   }
@@ -59,6 +59,10 @@ export class ArtistTable {
 
   relatedTo(artist: ArtistSlot): ArtistSlot[] {
     return this.related.get(artist);
+  }
+
+  getFanCount(artist: ArtistSlot): number {
+    return this.fans.get(artist);
   }
 
   /** Fans on a log scale: 0 for none, 1 for the most in the catalogue. */

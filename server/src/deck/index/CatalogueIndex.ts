@@ -103,12 +103,20 @@ export class CatalogueIndex {
     return this.genres.get(album).map(genre => this.genreNames.keyAt(genre));
   }
 
-  genreCountOf(album: AlbumSlot): number {
-    return this.genres.lengthAt(album);
+  /** Arrays indexed by album slot, valid until the index next changes. */
+  getAlbumColumns(): {artists: Int32Array; genreCounts: Int32Array} {
+    return {
+      artists: this.artist.getValues(),
+      genreCounts: this.genres.getLengths(),
+    };
   }
 
   albumsBy(artist: ArtistSlot): AlbumSlot[] {
     return this.byArtist.get(artist);
+  }
+
+  collectAlbumsBy(artists: ArtistSlot[]): AlbumSlot[] {
+    return this.byArtist.concatLists(artists);
   }
 
   albumsIn(genre: string): readonly AlbumSlot[] {

@@ -10,6 +10,7 @@ export interface Changes {
   albumIds: number[];
 }
 
+/** Includes ineligible albums that are on a shelf, because dealing learns from them. */
 export async function listCatalogue(
   db: Queryable,
   releasedFrom: CalendarDate,
@@ -19,6 +20,9 @@ export async function listCatalogue(
        to_json(array(select id from artists)) as "artistIds",
        to_json(array(
          select id from albums where hidden_reason is null and release_date >= $1
+         union all
+         select distinct album_id from shelf_items join albums on albums.id = album_id
+         where hidden_reason is not null or release_date < $1
        )) as "albumIds"`,
     [releasedFrom],
   );

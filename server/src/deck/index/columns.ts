@@ -47,6 +47,11 @@ export class Column {
     this.values[slot] = value;
   }
 
+  /** The backing array, for loops over every slot. The next `set` may replace it. */
+  getValues(): Int32Array {
+    return this.values;
+  }
+
   max(): number {
     return this.values.reduce((most, value) => Math.max(most, value), 0);
   }
@@ -59,21 +64,35 @@ export class ListColumn {
   private readonly lengths = new Column();
   private end = 0;
 
-  lengthAt(slot: number): number {
-    return this.lengths.get(slot);
+  /** The length of each list, by slot. */
+  getLengths(): Int32Array {
+    return this.lengths.getValues();
   }
 
   get(slot: number): number[] {
     const start = this.starts.get(slot);
-    const list = new Array<number>(this.lengthAt(slot));
+    const list = new Array<number>(this.lengths.get(slot));
     for (let i = 0; i < list.length; i++) {
       list[i] = this.items.get(start + i);
     }
     return list;
   }
 
+  /** The lists of all `slots` as one array, without an intermediate array for each. */
+  concatLists(slots: number[]): number[] {
+    const result = [];
+    for (const slot of slots) {
+      const start = this.starts.get(slot);
+      const end = start + this.lengths.get(slot);
+      for (let index = start; index < end; index++) {
+        result.push(this.items.get(index));
+      }
+    }
+    return result;
+  }
+
   set(slot: number, list: number[]): void {
-    if (list.length > this.lengthAt(slot)) {
+    if (list.length > this.lengths.get(slot)) {
       this.starts.set(slot, this.end);
       this.end += list.length;
     }
