@@ -2,6 +2,8 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import type {Locator} from 'playwright-core';
 
 const MOVE_INTERVAL_MS = 16;
+/** A pan gesture has activated by the time that the pointer has moved this far. */
+const ACTIVATION_DISTANCE = 20;
 
 const EVENT_TYPES = {
   down: {mouse: 'mousePressed', touch: 'touchStart'},
@@ -47,7 +49,7 @@ export async function pressPointer(
         });
 
   await dispatchEvent('down');
-  // Real input does not wait for the page to acknowledge each event.
+  const startX = point.x;
   const pendingMoves: Promise<unknown>[] = [];
   return {
     async moveHorizontally(distance, durationMs) {
@@ -55,9 +57,14 @@ export async function pressPointer(
       const stepCount = Math.ceil(durationMs / MOVE_INTERVAL_MS);
       for (let step = 1; step <= stepCount; step++) {
         await sleep(MOVE_INTERVAL_MS);
+        // Chromium merges queued moves, and a pan ignores the distance of the move that activates it.
+        const mustAwaitMove = Math.abs(point.x - startX) < ACTIVATION_DISTANCE;
         point.x += distance / stepCount;
         const timestampSec = (startTime + step * MOVE_INTERVAL_MS) / 1000;
         pendingMoves.push(dispatchEvent('move', timestampSec));
+        if (mustAwaitMove) {
+          await Promise.all(pendingMoves);
+        }
       }
     },
     async release() {
