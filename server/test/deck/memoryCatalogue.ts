@@ -39,6 +39,7 @@ export function createMemoryCatalogue() {
   }
 
   return {
+    index,
     addArtist,
     addAlbum,
 

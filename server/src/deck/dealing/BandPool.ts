@@ -1,27 +1,34 @@
 import type {IndexedAlbum} from '../index/CatalogueIndex';
 import type {AlbumTest} from './eligibility';
 import type {EvidenceFunction} from './evidence';
+import type {Ranking} from './Ranking';
 import type {Band} from './reach';
 
 /** The albums that one band of a ranking can supply. */
 export class BandPool {
   private readonly candidates: {album: IndexedAlbum; evidence: number}[];
-  /** The ranks after the band, then those before it, nearest first. */
-  private readonly fallbacks: IndexedAlbum[];
 
   constructor(
-    ranked: IndexedAlbum[],
-    {from, to}: Band,
+    private readonly ranking: Ranking,
+    private readonly band: Band,
     private readonly computeEvidence: EvidenceFunction,
   ) {
-    this.candidates = ranked
-      .slice(from, to)
+    this.candidates = ranking
+      .getAlbums(band.from, band.to)
       .map(album => ({album, evidence: Infinity}));
-    this.fallbacks = ranked.slice(to).concat(ranked.slice(0, from).reverse());
   }
 
-  /** The allowed album with the most evidence in the band, or else the first allowed fallback. */
+  /** The allowed album with the most evidence in the band, or else the nearest after it, or else the nearest before it. */
   findBestAlbum(isAllowed: AlbumTest): IndexedAlbum | undefined {
+    const {ranking, band} = this;
+    return (
+      this.findBestCandidate(isAllowed) ??
+      ranking.findAlbumFrom(band.to, isAllowed) ??
+      ranking.getAlbums(0, band.from).findLast(isAllowed)
+    );
+  }
+
+  private findBestCandidate(isAllowed: AlbumTest): IndexedAlbum | undefined {
     let bestAlbum: IndexedAlbum | undefined;
     let bestEvidence = -Infinity;
     for (const candidate of this.candidates) {
@@ -34,6 +41,6 @@ export class BandPool {
         }
       }
     }
-    return bestAlbum ?? this.fallbacks.find(isAllowed);
+    return bestAlbum;
   }
 }

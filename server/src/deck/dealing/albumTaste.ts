@@ -1,4 +1,5 @@
 import type {AlbumSlot} from '../index/CatalogueIndex';
+import {BucketQueue} from './BucketQueue';
 import type {PathWeights} from './PathWeights';
 import type {Taste} from './taste';
 
@@ -36,86 +37,91 @@ function countSharedGenres({catalogue, genres}: Taste) {
   return {counts, maxCount};
 }
 
-function findIndexes(values: Uint8Array, value: number): number[] {
-  const indexes = [];
-  for (
-    let index = values.indexOf(value);
-    index !== -1;
-    index = values.indexOf(value, index + 1)
-  ) {
-    indexes.push(index);
-  }
-  return indexes;
-}
-
 /** A lazy bucket sort of the linked albums by taste. It never visits most of a large catalogue. */
 export class TasteSorter {
   private readonly shared: {counts: Uint8Array; maxCount: number};
+  /** By album slot; 0 for an album with no path. */
+  private readonly levels: Uint16Array;
+  private readonly albumsWithPath: AlbumSlot[] = [];
 
   constructor(
     private readonly taste: Taste,
-    private readonly pathWeights: PathWeights,
+    {targets, totals}: PathWeights,
   ) {
     this.shared = countSharedGenres(taste);
+    this.levels = new Uint16Array(taste.catalogue.albumCount);
+    taste.catalogue.forEachAlbumBy(targets, (artist, album) => {
+      this.levels[album] = this.computeLevel(album, totals[artist]!);
+      this.albumsWithPath.push(album);
+    });
   }
 
-  /** Yields the albums of each level above 0, highest first, optionally within one `genre`. A bucket may repeat an album. */
+  /** Yields the albums of each level above 0, highest first, optionally within one `genre`. */
   *iterateBuckets(genre?: string): Generator<AlbumSlot[]> {
     const {catalogue, genres} = this.taste;
     const subset = genre === undefined ? undefined : catalogue.albumsIn(genre);
-    const buckets = new Array<AlbumSlot[] | undefined>(LEVEL_COUNT + 1);
-    this.insertAlbums(buckets, this.findAlbumsWithPath(subset));
+    const queue = new BucketQueue(LEVEL_COUNT);
+    this.enqueueWithPath(queue, subset ?? this.albumsWithPath);
+    for (let count = this.shared.maxCount; count > 0; count--) {
+      // An album that is not enqueued yet has no path and at most `count` shared genres.
+      yield* queue.drainAbove(toLevel(computeTaste(count, genres.size, 0)));
+      this.enqueueWithoutPath(queue, this.findAlbumsSharing(count, subset));
+    }
+    yield* queue.drainAbove(0);
+  }
 
-    let level = LEVEL_COUNT;
-    for (let count = this.shared.maxCount; count >= 0; count--) {
-      // An album that is not inserted yet has no path and at most `count` shared genres.
-      const maxPendingLevel = toLevel(computeTaste(count, genres.size, 0));
-      for (; level > maxPendingLevel; level--) {
-        const bucket = buckets[level];
-        if (bucket) {
-          yield bucket;
-        }
-      }
-      if (count > 0) {
-        this.insertAlbums(buckets, this.findAlbumsSharing(count, subset));
+  private enqueueWithPath(
+    queue: BucketQueue,
+    albums: readonly AlbumSlot[],
+  ): void {
+    for (let index = 0; index < albums.length; index++) {
+      const level = this.levels[albums[index]!]!;
+      if (level > 0) {
+        queue.addItem(albums[index]!, level);
       }
     }
   }
 
-  private findAlbumsWithPath(subset?: readonly AlbumSlot[]): AlbumSlot[] {
-    const {catalogue} = this.taste;
-    const {totals, targets} = this.pathWeights;
-    const {artists} = catalogue.getAlbumColumns();
-    return subset
-      ? subset.filter(album => totals[artists[album]!]! > 0)
-      : catalogue.collectAlbumsBy(targets);
+  private enqueueWithoutPath(queue: BucketQueue, albums: AlbumSlot[]): void {
+    for (const album of albums) {
+      if (this.levels[album] === 0) {
+        queue.addItem(album, this.computeLevel(album, 0));
+      }
+    }
   }
 
+  /** The albums with exactly `count` shared genres, among `subset` or among all. */
   private findAlbumsSharing(
     count: number,
     subset?: readonly AlbumSlot[],
   ): AlbumSlot[] {
     const {counts} = this.shared;
-    return subset
-      ? subset.filter(album => counts[album] === count)
-      : findIndexes(counts, count);
+    const albums = [];
+    if (subset) {
+      for (let index = 0; index < subset.length; index++) {
+        if (counts[subset[index]!] === count) {
+          albums.push(subset[index]!);
+        }
+      }
+    } else {
+      for (
+        let album = counts.indexOf(count);
+        album !== -1;
+        album = counts.indexOf(count, album + 1)
+      ) {
+        albums.push(album);
+      }
+    }
+    return albums;
   }
 
-  private insertAlbums(
-    buckets: (AlbumSlot[] | undefined)[],
-    albums: AlbumSlot[],
-  ): void {
-    const {artists, genreCounts} = this.taste.catalogue.getAlbumColumns();
-    const listenerGenreCount = this.taste.genres.size;
-    const {counts} = this.shared;
-    const {totals} = this.pathWeights;
-    for (const album of albums) {
-      const sharedCount = counts[album]!;
-      const unionCount = listenerGenreCount + genreCounts[album]! - sharedCount;
-      const level = toLevel(
-        computeTaste(sharedCount, unionCount, totals[artists[album]!]!),
-      );
-      (buckets[level] ??= []).push(album);
-    }
+  private computeLevel(album: AlbumSlot, pathWeight: number): number {
+    const {catalogue, genres} = this.taste;
+    const sharedCount = this.shared.counts[album]!;
+    // With no shared genre the count does not matter, and reading it is a cache miss.
+    const albumGenreCount =
+      sharedCount > 0 ? catalogue.getGenreCount(album) : 0;
+    const unionCount = genres.size + albumGenreCount - sharedCount;
+    return toLevel(computeTaste(sharedCount, unionCount, pathWeight));
   }
 }

@@ -1,13 +1,17 @@
 import {sumBy} from 'es-toolkit';
 import type {IndexedAlbum} from '../index/CatalogueIndex';
+import {TasteSorter} from './albumTaste';
 import {BandPool} from './BandPool';
 import type {AlbumTest} from './eligibility';
 import {createEvidenceFunction} from './evidence';
 import {computeGenreQuotas, type GenreQuota} from './quotas';
-import {createRanker} from './ranking';
+import {Ranking} from './Ranking';
 import {computeBands, FARTHEST_RANK} from './reach';
 import type {Selection} from './Selection';
 import type {Taste} from './taste';
+
+/** A genre with this many albums per rank is assumed to fill a ranking, which saves counting it. */
+const ALBUMS_PER_RANK = 5;
 
 /** Adds an album from each pool in turn, while `shouldContinue` holds and any album is left. */
 function drawRoundRobin(
@@ -37,17 +41,33 @@ export function drawAlbums(
 ): IndexedAlbum[] {
   const initialCount = selection.albums.length;
   const pathWeights = taste.paths.sumAllWeights();
-  const rankAlbums = createRanker(taste, pathWeights, isCandidate);
+  const sorter = new TasteSorter(taste, pathWeights);
   const computeEvidence = createEvidenceFunction(taste, pathWeights, selection);
-  const createPools = (ranked: IndexedAlbum[]) =>
-    computeBands(taste.listener.distance, ranked.length).map(
-      band => new BandPool(ranked, band, computeEvidence),
+
+  /** The three bands over the top `maxLength` ranks, of one `genre` or of all. */
+  function createPools(maxLength: number, genre?: string): BandPool[] {
+    const ranking = new Ranking(
+      taste.catalogue,
+      sorter.iterateBuckets(genre),
+      isCandidate,
     );
+    const isLong = [...taste.genres.keys()]
+      .filter(name => genre === undefined || name === genre)
+      .some(
+        name =>
+          taste.catalogue.albumsIn(name).length >= ALBUMS_PER_RANK * maxLength,
+      );
+    const length = isLong ? maxLength : ranking.getAlbums(0, maxLength).length;
+    return computeBands(taste.listener.distance, length).map(
+      band => new BandPool(ranking, band, computeEvidence),
+    );
+  }
+
   const quotas = computeGenreQuotas(taste);
   const getShortfall = ({genre, minCardCount}: GenreQuota) =>
     Math.max(0, minCardCount - selection.countGenre(genre));
 
-  const pools = createPools(rankAlbums(FARTHEST_RANK));
+  const pools = createPools(FARTHEST_RANK);
   drawRoundRobin(
     pools,
     selection,
@@ -55,9 +75,8 @@ export function drawAlbums(
   );
   for (const quota of quotas) {
     if (getShortfall(quota) > 0) {
-      const ranked = rankAlbums(FARTHEST_RANK * quota.share, quota.genre);
       drawRoundRobin(
-        createPools(ranked),
+        createPools(FARTHEST_RANK * quota.share, quota.genre),
         selection,
         () => getShortfall(quota) > 0,
       );

@@ -28,6 +28,9 @@ export function computeBands(distance: number, rankingLength: number): Band[] {
       Math.max(0, distance - startDistance) / (MAX_DISTANCE - startDistance);
     const progress = linearProgress ** exponent;
     const to = minWidth ** (1 - progress) * rankingLength ** progress;
-    return {from: Math.min(to - minWidth, to / 2), to};
+    return {
+      from: Math.round(Math.min(to - minWidth, to / 2)),
+      to: Math.round(to),
+    };
   });
 }

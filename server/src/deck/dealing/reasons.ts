@@ -1,5 +1,6 @@
 import {MAX_REASONS, type Reason} from '@tapedrop/contract';
 import {memoize, partition} from 'es-toolkit';
+import type {ArtistSlot} from '../index/ArtistTable';
 import type {IndexedAlbum} from '../index/CatalogueIndex';
 import {computeAffinities, getGenreStrength, isBroad} from './genres';
 import type {Taste} from './taste';
@@ -81,11 +82,17 @@ function findShelfReason(
 
 /** Names the followed artists who list `genre` earliest. */
 function createGenreReason({catalogue, follows}: Taste, genre: string): Reason {
-  const artists = [...follows]
-    .filter(([, genres]) => genres.includes(genre))
-    .sort(([, a], [, b]) => a.indexOf(genre) - b.indexOf(genre))
+  const matches: {artist: ArtistSlot; index: number}[] = [];
+  follows.forEach((genres, artist) => {
+    const index = genres.indexOf(genre);
+    if (index !== -1) {
+      matches.push({artist, index});
+    }
+  });
+  const artists = matches
+    .sort((a, b) => a.index - b.index)
     .slice(0, MAX_ARTISTS_PER_GENRE)
-    .map(([artist]) => catalogue.artists.identify(artist));
+    .map(({artist}) => catalogue.artists.identify(artist));
   return {kind: 'genre', genre, artists};
 }
 

@@ -103,20 +103,19 @@ export class CatalogueIndex {
     return this.genres.get(album).map(genre => this.genreNames.keyAt(genre));
   }
 
-  /** Arrays indexed by album slot, valid until the index next changes. */
-  getAlbumColumns(): {artists: Int32Array; genreCounts: Int32Array} {
-    return {
-      artists: this.artist.getValues(),
-      genreCounts: this.genres.getLengths(),
-    };
+  getGenreCount(album: AlbumSlot): number {
+    return this.genres.getLength(album);
   }
 
   albumsBy(artist: ArtistSlot): AlbumSlot[] {
     return this.byArtist.get(artist);
   }
 
-  collectAlbumsBy(artists: ArtistSlot[]): AlbumSlot[] {
-    return this.byArtist.concatLists(artists);
+  forEachAlbumBy(
+    artists: ArtistSlot[],
+    visitAlbum: (artist: ArtistSlot, album: AlbumSlot) => void,
+  ): void {
+    this.byArtist.forEachItem(artists, visitAlbum);
   }
 
   albumsIn(genre: string): readonly AlbumSlot[] {

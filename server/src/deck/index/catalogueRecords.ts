@@ -38,12 +38,13 @@ export async function listChanges(
   db: Queryable,
   sinceSnapshot: string,
 ): Promise<Changes> {
-  const {rows} = await db.query<Changes>(
-    `select pg_current_snapshot()::text as snapshot,
+  const {rows} = await db.query<Changes>({
+    name: 'list catalogue changes',
+    text: `select pg_current_snapshot()::text as snapshot,
        to_json(array(select id from artists where ${UNSEEN})) as "artistIds",
        to_json(array(select id from albums where ${UNSEEN})) as "albumIds"`,
-    [sinceSnapshot],
-  );
+    values: [sinceSnapshot],
+  });
   return rows[0]!;
 }
 

@@ -47,11 +47,6 @@ export class Column {
     this.values[slot] = value;
   }
 
-  /** The backing array, for loops over every slot. The next `set` may replace it. */
-  getValues(): Int32Array {
-    return this.values;
-  }
-
   max(): number {
     return this.values.reduce((most, value) => Math.max(most, value), 0);
   }
@@ -64,9 +59,8 @@ export class ListColumn {
   private readonly lengths = new Column();
   private end = 0;
 
-  /** The length of each list, by slot. */
-  getLengths(): Int32Array {
-    return this.lengths.getValues();
+  getLength(slot: number): number {
+    return this.lengths.get(slot);
   }
 
   get(slot: number): number[] {
@@ -78,17 +72,18 @@ export class ListColumn {
     return list;
   }
 
-  /** The lists of all `slots` as one array, without an intermediate array for each. */
-  concatLists(slots: number[]): number[] {
-    const result = [];
+  /** Visits the items of the lists at `slots`, without copying each list to an array. */
+  forEachItem(
+    slots: number[],
+    visitItem: (slot: number, item: number) => void,
+  ): void {
     for (const slot of slots) {
       const start = this.starts.get(slot);
       const end = start + this.lengths.get(slot);
       for (let index = start; index < end; index++) {
-        result.push(this.items.get(index));
+        visitItem(slot, this.items.get(index));
       }
     }
-    return result;
   }
 
   set(slot: number, list: number[]): void {
