@@ -11,7 +11,7 @@ import {Taste} from './dealing/taste';
 import {readAlbums} from './index/catalogueRecords';
 import {startIndexSync} from './index/startIndexSync';
 import {presentCards} from './presentCards';
-import {queueOf, readDeck, saveDeck} from './queuedCards';
+import {findStoredReasons, queueOf, readDeck, saveDeck} from './queuedCards';
 import {readListener} from './readListener';
 
 export interface Dealer {
@@ -25,7 +25,7 @@ export async function startDealer(context: Context): Promise<Dealer> {
   const {db} = context;
   const {catalogue, refreshIndex, stop} = await startIndexSync(context);
 
-  async function dealTo(tx: PoolClient, userId: string): Promise<Deck> {
+  async function dealDeck(tx: PoolClient, userId: string): Promise<Deck> {
     // One connection runs these in order, so the lock comes first.
     const [{revision}, building, listener, stored] = await Promise.all([
       lockListener(tx, userId),
@@ -33,7 +33,7 @@ export async function startDealer(context: Context): Promise<Dealer> {
       readListener(tx, userId, context.now()),
       readDeck(tx, userId),
     ]);
-    // Only now, so that a deck which says that imports have ended has seen them all.
+    // After `isBuilding`, so that a deck with `building: false` includes every imported album.
     await refreshIndex(tx);
 
     const dealt = dealCards(catalogue, listener, queueOf(stored, building));
@@ -44,13 +44,14 @@ export async function startDealer(context: Context): Promise<Dealer> {
     return {cards, building, distance: listener.distance, revision};
   }
 
-  async function explain(
+  async function findAlbumReasons(
     tx: PoolClient,
     userId: string,
     albumId: number,
   ): Promise<Reason[]> {
     const [listener, [album]] = await Promise.all([
-      readListener(tx, userId, context.now()),
+      // Reasons do not depend on swipes.
+      readListener(tx, userId, context.now(), {swipeMemoryDays: 0}),
       readAlbums(tx, [albumId]),
     ]);
     await refreshIndex(tx);
@@ -65,9 +66,10 @@ export async function startDealer(context: Context): Promise<Dealer> {
   }
 
   return {
-    deckOf: ({id}) => inTransaction(db, tx => dealTo(tx, id)),
-    explainAlbum: ({id}, albumId) =>
-      inTransaction(db, tx => explain(tx, id, albumId)),
+    deckOf: ({id}) => inTransaction(db, tx => dealDeck(tx, id)),
+    explainAlbum: async ({id}, albumId) =>
+      (await findStoredReasons(db, id, albumId)) ??
+      inTransaction(db, tx => findAlbumReasons(tx, id, albumId)),
     stop,
   };
 }

@@ -1,4 +1,6 @@
+import type {Reason} from '@tapedrop/contract';
 import type {PoolClient} from 'pg';
+import type {Queryable} from '../database/pool';
 import type {DealtCard, Queue, QueuedCard} from './dealing/deal';
 
 /**
@@ -86,4 +88,20 @@ export async function saveDeck(
       score = excluded.score, reasons = excluded.reasons, position = excluded.position`,
     values: [userId, JSON.stringify(cards), provisional],
   });
+}
+
+/** A queued card's stored reasons, unless one cites the shelf, which may have changed since. */
+export async function findStoredReasons(
+  db: Queryable,
+  userId: string,
+  albumId: number,
+): Promise<Reason[] | undefined> {
+  const {rows} = await db.query<{reasons: Reason[]}>({
+    name: 'find stored reasons',
+    text: `select reasons from deck_cards
+      where user_id = $1 and album_id = $2 and state = 'queued'
+        and not reasons @> '[{"kind": "shelf"}]'`,
+    values: [userId, albumId],
+  });
+  return rows[0]?.reasons;
 }

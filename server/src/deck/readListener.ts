@@ -10,6 +10,7 @@ export async function readListener(
   db: Queryable,
   userId: string,
   now: Date,
+  {swipeMemoryDays = SWIPE_MEMORY_DAYS} = {},
 ): Promise<ListenerRecord> {
   const {rows} = await db.query<Row>({
     name: 'read listener for dealing',
@@ -39,7 +40,7 @@ export async function readListener(
       where user_id = $1 and swiped_at > $2::timestamptz - make_interval(hours => 24 * $3)
     ) swipes
     where id = $1`,
-    values: [userId, now, SWIPE_MEMORY_DAYS],
+    values: [userId, now, swipeMemoryDays],
   });
   const {timezone, ...listener} = signedInRow(rows);
   return {...listener, today: dateIn(timezone, now)};

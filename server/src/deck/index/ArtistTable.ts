@@ -34,7 +34,7 @@ export class ArtistTable {
     return artist;
   }
 
-  put({id, name, fans, genres, relatedIds}: ArtistRecord): ArtistSlot {
+  putRecord({id, name, fans, genres, relatedIds}: ArtistRecord): ArtistSlot {
     const artist = this.slotOf(id);
     this.names[artist] = name;
     this.setFans(artist, fans);

@@ -46,7 +46,7 @@ export class CatalogueIndex {
   }
 
   putArtist(record: ArtistRecord): void {
-    const artist = this.artists.put(record);
+    const artist = this.artists.putRecord(record);
     for (const album of this.albumsBy(artist)) {
       if (this.inheritsGenres.get(album)) {
         this.fileUnderGenres(album, this.artists.genresOf(artist));
