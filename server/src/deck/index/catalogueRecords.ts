@@ -29,10 +29,13 @@ export async function listCatalogue(
   return rows[0]!;
 }
 
-/** Written by a transaction that was still open at snapshot $1, or began later. */
-const UNSEEN = `changed_in = any(array(select pg_snapshot_xip($1)))
-  or changed_in >= pg_snapshot_xmax($1)
-    and changed_in < pg_snapshot_xmax(pg_current_snapshot())`;
+/**
+ * Written by a transaction that was still open at snapshot $1, or began later.
+ * A single range keeps this an index scan even when a bulk load gave many rows the same `changed_in`.
+ */
+const CHANGED_SINCE_SNAPSHOT = `changed_in >= pg_snapshot_xmin($1)
+  and changed_in < pg_snapshot_xmax(pg_current_snapshot())
+  and not pg_visible_in_snapshot(changed_in, $1)`;
 
 export async function listChanges(
   db: Queryable,
@@ -41,8 +44,8 @@ export async function listChanges(
   const {rows} = await db.query<Changes>({
     name: 'list catalogue changes',
     text: `select pg_current_snapshot()::text as snapshot,
-       to_json(array(select id from artists where ${UNSEEN})) as "artistIds",
-       to_json(array(select id from albums where ${UNSEEN})) as "albumIds"`,
+       to_json(array(select id from artists where ${CHANGED_SINCE_SNAPSHOT})) as "artistIds",
+       to_json(array(select id from albums where ${CHANGED_SINCE_SNAPSHOT})) as "albumIds"`,
     values: [sinceSnapshot],
   });
   return rows[0]!;
