@@ -32,6 +32,8 @@ export async function startDealer(context: Context): Promise<Dealer> {
       isBuilding(tx, userId),
       readListener(tx, userId, context.now()),
       readDeck(tx, userId),
+      // If a database crash loses this deal, the next read repeats it.
+      tx.query('set local synchronous_commit = off'),
     ]);
     // After `isBuilding`, so that a deck with `building: false` includes every imported album.
     await refreshIndex(tx);

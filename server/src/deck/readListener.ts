@@ -23,11 +23,11 @@ export async function readListener(
         select genre from genre_picks where user_id = $1 order by genre
       )) as "pickedGenres",
       (select coalesce(json_agg(connection), '[]') from (
-        select source_id as "followedId", link.artist_id as "artistId", relation,
+        select source_id as "followedId", artist_id as "artistId", relation,
           source_is_member as "followedIsMember", ended, through_name as through
-        from followed_artists follow
-        join connected_artists link on link.source_id = follow.artist_id
-        where user_id = $1 and link.artist_id is not null
+        from connected_artists
+        where artist_id is not null and source_id = any(array(
+          select artist_id from followed_artists where user_id = $1))
         order by source_id
       ) connection) as connections,
       to_json(array(
