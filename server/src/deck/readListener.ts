@@ -35,7 +35,8 @@ export async function readListener(
       )) as "shelvedIds"
     from users, (
       select coalesce(json_agg(album_id) filter (where state = 'kept'), '[]') as "keptIds",
-        coalesce(json_agg(album_id) filter (where state = 'skipped'), '[]') as "skippedIds"
+        coalesce(json_agg(album_id order by swiped_at desc)
+          filter (where state = 'skipped'), '[]') as "skippedIds"
       from deck_cards
       where user_id = $1 and swiped_at > $2::timestamptz - make_interval(hours => 24 * $3)
     ) swipes

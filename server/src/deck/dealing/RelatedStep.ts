@@ -13,7 +13,8 @@ interface WeightedArtist {
   weight: number;
 }
 
-const getRankFactor = (rank: number) => 1 / (1 + rank / HALF_WEIGHT_RANK);
+export const getRankFactor = (rank: number): number =>
+  1 / (1 + rank / HALF_WEIGHT_RANK);
 
 /** One step along Deezer's related artists: a path from each origin to each of its targets. */
 export class RelatedStep {

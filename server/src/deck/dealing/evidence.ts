@@ -3,6 +3,7 @@ import type {IndexedAlbum} from '../index/CatalogueIndex';
 import {computeAffinities, getGenreStrength, weighGenres} from './genres';
 import {PathWeights} from './PathWeights';
 import type {Selection} from './Selection';
+import {createSkipFactorFunction} from './skipFeedback';
 import type {Taste} from './taste';
 
 /** The path weight that a genre fit of 1 is worth. */
@@ -41,6 +42,7 @@ export function createEvidenceFunction(
   // No reason describes a second step from the shelf, so it is evidence but not a link.
   const extraWeights = new PathWeights(catalogue.artists.count);
   paths.shelfStep.createNextStep().addPathsTo(extraWeights);
+  const computeSkipFactor = createSkipFactorFunction(taste);
 
   function computeGenreFit(genre: string, index: number): number {
     const repetition =
@@ -51,7 +53,8 @@ export function createEvidenceFunction(
     );
   }
 
-  return ({artist, genres}) => {
+  return album => {
+    const {artist, genres} = album;
     const fit = genres.reduce(
       (sum, genre, index) => sum + computeGenreFit(genre, index),
       0,
@@ -59,6 +62,10 @@ export function createEvidenceFunction(
     const boost = fitBoost * fit + fameBoost * catalogue.artists.fameOf(artist);
     const pathWeight =
       linkWeights.totals[artist]! + extraWeights.totals[artist]!;
-    return (pathWeight + FIT_PATH_WEIGHT * fit) * Math.exp(boost);
+    return (
+      (pathWeight + FIT_PATH_WEIGHT * fit) *
+      Math.exp(boost) *
+      computeSkipFactor(album)
+    );
   };
 }

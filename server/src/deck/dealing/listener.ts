@@ -14,7 +14,8 @@ export interface ListenerRecord {
   connections: ConnectionRecord[];
   /** Album ids, newest first. */
   shelvedIds: number[];
-  /** The albums of the swipes that still count. */
+  /** Ids of the albums kept within `SWIPE_MEMORY_DAYS`. */
   keptIds: number[];
+  /** Ids of the albums skipped within `SWIPE_MEMORY_DAYS`, newest first. */
   skippedIds: number[];
 }
