@@ -88,5 +88,3 @@ export function createMemoryBackend(initial?: Partial<MemoryData>) {
     },
   };
 }
-
-export type MemoryBackend = ReturnType<typeof createMemoryBackend>;
