@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -10,7 +11,7 @@ import Icon, {type IconName} from './Icon';
 import Label from './Label';
 import Spinner from './Spinner';
 
-const TRAVEL = 4;
+const PRESS_OFFSET = 4;
 
 const TONES = {
   primary: {face: 'yellow', edge: 'yellowEdge', text: 'ink'},
@@ -30,62 +31,67 @@ interface KeyProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The app's button: a key that sinks when pressed. */
-const Key = ({
-  label,
-  onPress,
-  tone = 'primary',
-  icon,
-  stacked,
-  disabled,
-  busy,
-  style,
-}: KeyProps) => {
-  const {face, edge, text} = TONES[tone];
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      aria-busy={busy}
-      disabled={disabled || busy}
-      onPress={() => onPress()}
-      needsOffscreenAlphaCompositing={disabled}
-      style={[styles.key, disabled && styles.disabled, style]}>
-      {({pressed}) => (
-        <>
-          <View style={[styles.edge, {backgroundColor: colors[edge]}]} />
-          <View
-            style={[
-              styles.face,
-              {backgroundColor: colors[face]},
-              stacked ? styles.stacked : styles.inline,
-              (pressed || busy) && styles.sunk,
-            ]}>
-            {busy ? (
-              <Spinner color={text} />
-            ) : (
-              icon && <Icon name={icon} color={text} />
-            )}
-            <Label
-              variant={stacked ? 'caption' : 'title'}
-              color={text}
-              maxFontSizeMultiplier={stacked ? 1.3 : 2}
-              style={styles.label}>
-              {label}
-            </Label>
-          </View>
-        </>
-      )}
-    </Pressable>
-  );
-};
+interface KeyFaceProps extends Omit<
+  KeyProps,
+  'onPress' | 'disabled' | 'style'
+> {
+  pressed: boolean;
+}
+
+// Memoised, so a new `onPress` re-renders only the Pressable.
+const KeyFace = memo(
+  ({label, tone = 'primary', icon, stacked, busy, pressed}: KeyFaceProps) => {
+    const toneColors = TONES[tone];
+    return (
+      <>
+        <View
+          style={[styles.edge, {backgroundColor: colors[toneColors.edge]}]}
+        />
+        <View
+          style={[
+            styles.face,
+            {backgroundColor: colors[toneColors.face]},
+            stacked ? styles.stacked : styles.inline,
+            (pressed || busy) && styles.pressed,
+          ]}>
+          {busy ? (
+            <Spinner color={toneColors.text} />
+          ) : (
+            icon && <Icon name={icon} color={toneColors.text} />
+          )}
+          <Label
+            variant={stacked ? 'caption' : 'title'}
+            color={toneColors.text}
+            maxFontSizeMultiplier={stacked ? 1.3 : 2}
+            style={styles.label}>
+            {label}
+          </Label>
+        </View>
+      </>
+    );
+  },
+);
+
+/** The app's button. Its face moves down by `PRESS_OFFSET` while pressed or `busy`. */
+const Key = ({onPress, disabled, style, ...faceProps}: KeyProps) => (
+  <Pressable
+    role="button"
+    aria-label={faceProps.label}
+    aria-busy={faceProps.busy}
+    disabled={disabled || faceProps.busy}
+    onPress={() => onPress()}
+    needsOffscreenAlphaCompositing={disabled}
+    style={[styles.key, disabled && styles.disabled, style]}>
+    {({pressed}) => <KeyFace {...faceProps} pressed={pressed} />}
+  </Pressable>
+);
 
 const styles = StyleSheet.create({
-  key: {paddingBottom: TRAVEL},
+  key: {paddingBottom: PRESS_OFFSET},
   disabled: {opacity: DISABLED_OPACITY},
   edge: {
     position: 'absolute',
-    top: TRAVEL,
+    top: PRESS_OFFSET,
     right: 0,
     bottom: 0,
     left: 0,
@@ -101,7 +107,7 @@ const styles = StyleSheet.create({
   },
   inline: {flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg},
   stacked: {paddingHorizontal: space.xs},
-  sunk: {transform: [{translateY: TRAVEL}]},
+  pressed: {transform: [{translateY: PRESS_OFFSET}]},
   label: {flexShrink: 1, textAlign: 'center'},
 });
 

@@ -1,4 +1,5 @@
 import type {Card} from '@tapedrop/contract';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Key from '../../components/Key';
@@ -62,4 +63,4 @@ const styles = StyleSheet.create({
   keep: {flex: 6},
 });
 
-export default TransportKeys;
+export default memo(TransportKeys);
