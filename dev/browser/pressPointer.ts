@@ -1,5 +1,5 @@
 import {setTimeout as sleep} from 'node:timers/promises';
-import type {Locator} from 'playwright-core';
+import type {CDPSession, Locator} from 'playwright-core';
 
 const MOVE_INTERVAL_MS = 16;
 /** A pan gesture has activated by the time that the pointer has moved this far. */
@@ -11,24 +11,39 @@ const EVENT_TYPES = {
   up: {mouse: 'mouseReleased', touch: 'touchEnd'},
 } as const;
 
+type PointerType = 'mouse' | 'touch';
+
 interface PressedPointer {
   /** Events carry explicit timestamps, so the velocity does not depend on machine load. */
   moveHorizontally(distance: number, durationMs: number): Promise<void>;
   release(): Promise<void>;
 }
 
-/** Presses the centre of `element` through Chromium's input pipeline. */
-export async function pressPointer(
-  element: Locator,
-  pointerType: 'mouse' | 'touch',
-): Promise<PressedPointer> {
+export interface PointerTarget {
+  cdpSession: CDPSession;
+  center: {x: number; y: number};
+}
+
+/** Runs a query in the page, so benchmarks call it before they record. */
+export async function locateTarget(element: Locator): Promise<PointerTarget> {
   const page = element.page();
   const cdpSession = await page.context().newCDPSession(page);
   const box = await element.boundingBox();
   if (!box) {
     throw new Error(`element is not visible: ${element}`);
   }
-  const point = {x: box.x + box.width / 2, y: box.y + box.height / 2};
+  return {
+    cdpSession,
+    center: {x: box.x + box.width / 2, y: box.y + box.height / 2},
+  };
+}
+
+/** Presses at `center` through Chromium's input pipeline. */
+export async function pressTarget(
+  {cdpSession, center}: PointerTarget,
+  pointerType: PointerType,
+): Promise<PressedPointer> {
+  const point = {...center};
 
   const dispatchEvent = (
     phase: keyof typeof EVENT_TYPES,
@@ -69,7 +84,14 @@ export async function pressPointer(
     },
     async release() {
       await Promise.all([...pendingMoves, dispatchEvent('up')]);
-      await cdpSession.detach();
     },
   };
+}
+
+/** Presses the centre of `element`. */
+export async function pressPointer(
+  element: Locator,
+  pointerType: PointerType,
+): Promise<PressedPointer> {
+  return pressTarget(await locateTarget(element), pointerType);
 }
